@@ -1,0 +1,7 @@
+export * from "./duration.ts"
+export * from "./fields.ts"
+export * from "./geo.ts"
+export * from "./issues.ts"
+export * from "./language.ts"
+export * from "./text.ts"
+export * from "./time.ts"

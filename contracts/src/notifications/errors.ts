@@ -1,0 +1,3 @@
+import type { ErrorTable } from "../core/errors.ts"
+
+export const notificationsErrors = {} as const satisfies ErrorTable

@@ -1,0 +1,3 @@
+import type { ErrorTable } from "../core/errors.ts"
+
+export const shopsErrors = {} as const satisfies ErrorTable

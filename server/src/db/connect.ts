@@ -1,0 +1,38 @@
+import { SECOND } from "@meydan/contracts"
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres"
+import pg from "pg"
+import { OperatorError, rootCause } from "../core/errors.ts"
+import { migrateDatabase } from "./migrate.ts"
+
+export type Database = NodePgDatabase & { $client: pg.Pool }
+export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0]
+
+/** For code that runs either inside its caller's transaction or on its own. */
+export type Queries = Database | Transaction
+
+const POOL_SIZE = 20
+
+export const withoutPassword = (address: string): string =>
+  address.replace(/(:\/\/[^:/@]*):.*@/, "$1:***@")
+
+// A broken connection fails its query, if it has one, and the pool replaces it.
+const leaveToThePool = (): void => {}
+
+/** Connects, and brings the database up to date. */
+export const openDatabase = async (address: string): Promise<Database> => {
+  const pool = new pg.Pool({
+    connectionString: address,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10 * SECOND,
+  })
+  pool.on("error", leaveToThePool).on("connect", (client) => client.on("error", leaveToThePool))
+  try {
+    await migrateDatabase(pool)
+  } catch (error) {
+    await pool.end()
+    throw new OperatorError(
+      `Cannot use the database at ${withoutPassword(address)} (DATABASE_URL): ${rootCause(error).message}`,
+    )
+  }
+  return drizzle(pool, { casing: "snake_case" })
+}

@@ -1,0 +1,54 @@
+import { after, MINUTE, SECOND } from "@meydan/contracts"
+import { eq, sql } from "drizzle-orm"
+import { jwtVerify, SignJWT } from "jose"
+import { LRUCache } from "lru-cache"
+import { type Deps, perServer } from "../../core/deps.ts"
+import { AppError } from "../../core/errors.ts"
+import { keyedHash } from "../../core/secrets.ts"
+import { sessions, users } from "../../db/schema/accounts.ts"
+import type { Caller } from "../../http/endpoint.ts"
+
+const LIFETIME = 15 * MINUTE
+
+type Claims = { sub: string; exp: number }
+
+const tools = perServer((deps) => ({
+  key: Buffer.from(keyedHash(deps, "access-token", "key"), "base64url"),
+  /** Checking a signature costs more than the rest of a simple call, so it is done once. */
+  verified: new LRUCache<string, Claims>({ max: 50_000 }),
+  findCaller: deps.db
+    .select({ id: users.id, role: users.role, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder("sessionId")))
+    .prepare("find_caller"),
+}))
+
+export const issueAccessToken = (deps: Deps, sessionId: string): Promise<string> =>
+  new SignJWT()
+    .setProtectedHeader({ alg: "HS256" })
+    .setSubject(sessionId)
+    .setExpirationTime(after(deps.clock.now(), LIFETIME))
+    .sign(tools(deps).key)
+
+const verify = async (deps: Deps, token: string): Promise<Claims> => {
+  const { key, verified } = tools(deps)
+  const { payload } = await jwtVerify<Claims>(token, key, {
+    algorithms: ["HS256"],
+    currentDate: deps.clock.now(),
+  }).catch(() => {
+    throw new AppError("unauthenticated")
+  })
+  verified.set(token, payload)
+  return payload
+}
+
+/** Reads the account at every call, so a new role, a sign-out or a deletion holds at once. */
+export const authenticate = async (deps: Deps, token: string): Promise<Caller> => {
+  const { verified, findCaller } = tools(deps)
+  const claims = verified.get(token) ?? (await verify(deps, token))
+  if (claims.exp * SECOND <= deps.clock.now().getTime()) throw new AppError("unauthenticated")
+  const [caller] = await findCaller.execute({ sessionId: claims.sub })
+  if (!caller) throw new AppError("unauthenticated")
+  return caller
+}

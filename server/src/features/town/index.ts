@@ -1,0 +1,4 @@
+import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
+
+export const town: Feature = { endpoints }

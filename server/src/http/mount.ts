@@ -1,0 +1,71 @@
+import type { Hono, MiddlewareHandler } from "hono"
+import { bodyLimit } from "hono/body-limit"
+import type { Deps } from "../core/deps.ts"
+import { AppError } from "../core/errors.ts"
+import type { Access, Caller, Endpoint, HttpContext, HttpEnv } from "./endpoint.ts"
+import { checked, languageOf, readJson } from "./input.ts"
+
+const KILOBYTE = 1024
+const MAX_JSON_BYTES = 256 * KILOBYTE
+
+/** Finds who holds an access token, or refuses with a 401. */
+export type Authenticate = (deps: Deps, accessToken: string) => Promise<Caller>
+
+const sizeText = (bytes: number): string =>
+  bytes >= KILOBYTE ** 2 ? `${Math.floor(bytes / KILOBYTE ** 2)} MB` : `${bytes / KILOBYTE} kB`
+
+const limitBody = (maxSize: number): MiddlewareHandler =>
+  bodyLimit({
+    maxSize,
+    onError: () => {
+      throw new AppError("too_large", { limit: sizeText(maxSize) })
+    },
+  })
+
+export const mountEndpoints = (
+  app: Hono<HttpEnv>,
+  deps: Deps,
+  endpoints: Endpoint[],
+  authenticate: Authenticate,
+): void => {
+  const admit = async (c: HttpContext, access: Access): Promise<Caller | undefined> => {
+    const token = /^Bearer (.+)$/i.exec(c.req.header("Authorization") ?? "")?.[1]
+    if (!token && access === "anyone") return undefined
+    if (!token) throw new AppError("unauthenticated")
+    const caller = await authenticate(deps, token)
+    const needsRole = access === "staff" || access === "merchant"
+    if (needsRole && caller.role !== access) throw new AppError("forbidden")
+    return caller
+  }
+
+  const serve = async (spec: Endpoint, c: HttpContext): Promise<Response> => {
+    if (c.req.url.includes("%00")) throw new AppError("unreadable_input")
+    const language = languageOf(c)
+    const result = await spec.handle({
+      deps,
+      c,
+      language,
+      caller: spec.access === "public" ? undefined : await admit(c, spec.access),
+      params: spec.params && checked(spec.params, c.req.param(), language),
+      query: spec.query && checked(spec.query, c.req.query(), language),
+      headers: spec.headers && checked(spec.headers, c.req.header(), language),
+      body: spec.body && checked(spec.body, await readJson(c), language),
+    })
+    if (result instanceof Response) return result
+    if (!spec.reply) return c.body(null, 204)
+    return c.body(JSON.stringify(spec.reply.parse(result)), spec.status ?? 200, {
+      "Content-Type": "application/json; charset=utf-8",
+      "Cache-Control": "no-store",
+    })
+  }
+
+  // A fixed path such as /vouchers/redeem must be tried before /vouchers/{id}.
+  const parameters = ({ path }: Endpoint): number => path.split("{").length
+  for (const spec of endpoints.toSorted((a, b) => parameters(a) - parameters(b))) {
+    const path = spec.path.replace(/\{(\w+)\}/g, ":$1")
+    if (spec.method !== "get") {
+      app.on(spec.method, path, limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES))
+    }
+    app.on(spec.method, path, (c) => serve(spec, c))
+  }
+}

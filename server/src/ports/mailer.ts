@@ -1,0 +1,9 @@
+export type Mail = {
+  to: string
+  subject: string
+  text: string
+  /** A link that stops mail of this kind. Mail programs show it as an unsubscribe button. */
+  stopUrl?: string
+}
+
+export type Mailer = { send: (mail: Mail) => Promise<void> }
