@@ -1,0 +1,15 @@
+import { useAccountSync } from "hooks/useAccountSync"
+import { useIncomingLinks } from "hooks/useIncomingLinks"
+import { useIncomingPushes } from "hooks/useIncomingPushes"
+import { useSignInOnExpiry } from "hooks/useSignInOnExpiry"
+
+/** Work that belongs to no one screen. It is a component so that it re-renders nothing else. */
+const Background = (): null => {
+  useAccountSync()
+  useIncomingLinks()
+  useIncomingPushes()
+  useSignInOnExpiry()
+  return null
+}
+
+export default Background

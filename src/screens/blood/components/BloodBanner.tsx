@@ -1,0 +1,3 @@
+const BloodBanner = (): null => null
+
+export default BloodBanner

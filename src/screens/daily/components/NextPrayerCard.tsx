@@ -1,0 +1,3 @@
+const NextPrayerCard = (): null => null
+
+export default NextPrayerCard

@@ -1,0 +1,3 @@
+const FeedScreen = (): null => null
+
+export default FeedScreen

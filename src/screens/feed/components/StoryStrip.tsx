@@ -1,0 +1,3 @@
+const StoryStrip = (): null => null
+
+export default StoryStrip

@@ -1,0 +1,3 @@
+const TogetherCard = (): null => null
+
+export default TogetherCard

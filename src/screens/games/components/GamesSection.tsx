@@ -1,0 +1,3 @@
+const GamesSection = (): null => null
+
+export default GamesSection

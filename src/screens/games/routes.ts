@@ -1,0 +1,7 @@
+import type { Routes } from "navigation/route"
+
+export type GamesParams = {
+  Games: undefined
+}
+
+export const gamesRoutes: Routes<GamesParams> = {}

@@ -1,0 +1,3 @@
+const PlacesRail = (): null => null
+
+export default PlacesRail

@@ -1,0 +1,3 @@
+const InboxBell = (): null => null
+
+export default InboxBell

@@ -1,0 +1,3 @@
+const ProfileScreen = (): null => null
+
+export default ProfileScreen

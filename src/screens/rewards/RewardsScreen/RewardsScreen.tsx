@@ -1,0 +1,3 @@
+const RewardsScreen = (): null => null
+
+export default RewardsScreen

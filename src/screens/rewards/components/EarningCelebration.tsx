@@ -1,0 +1,3 @@
+const EarningCelebration = (): null => null
+
+export default EarningCelebration

@@ -1,0 +1,3 @@
+const PointsPill = (): null => null
+
+export default PointsPill

@@ -1,0 +1,3 @@
+const CampaignsRail = (): null => null
+
+export default CampaignsRail

@@ -1,0 +1,9 @@
+import type { Routes } from "navigation/route"
+
+export type ShopsParams = {
+  Campaigns: undefined
+  Campaign: { id: string }
+  Wallet: undefined
+}
+
+export const shopsRoutes: Routes<ShopsParams> = {}

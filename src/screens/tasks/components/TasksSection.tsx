@@ -1,0 +1,3 @@
+const TasksSection = (): null => null
+
+export default TasksSection

@@ -1,0 +1,3 @@
+const BusMapScreen = (): null => null
+
+export default BusMapScreen

@@ -1,0 +1,3 @@
+const FavouriteStops = (): null => null
+
+export default FavouriteStops

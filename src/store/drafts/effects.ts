@@ -1,0 +1,3 @@
+import type { Listen } from "store"
+
+export const draftsEffects = (_listen: Listen): void => {}

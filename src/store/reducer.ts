@@ -1,0 +1,23 @@
+import { combineReducers } from "@reduxjs/toolkit"
+import type { Device } from "device/Device"
+import { api } from "services/api/base"
+import { draftsSlice } from "./drafts/slice"
+import { offlineSlice } from "./offline/slice"
+import { persisted } from "./persistence"
+import { positionSlice } from "./position/slice"
+import { riderSlice } from "./rider/slice"
+import { sessionSlice } from "./session/slice"
+import { settingsSlice } from "./settings/slice"
+import { toastSlice } from "./toast/slice"
+
+export const createRootReducer = (device: Device) =>
+  combineReducers({
+    api: api.reducer,
+    position: positionSlice.reducer,
+    toast: toastSlice.reducer,
+    session: persisted(device, sessionSlice),
+    settings: persisted(device, settingsSlice),
+    offline: persisted(device, offlineSlice),
+    drafts: persisted(device, draftsSlice),
+    rider: persisted(device, riderSlice),
+  })

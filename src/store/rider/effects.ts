@@ -1,0 +1,3 @@
+import type { Listen } from "store"
+
+export const riderEffects = (_listen: Listen): void => {}

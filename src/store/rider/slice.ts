@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit"
+
+export const riderSlice = createSlice({ name: "rider", initialState: {}, reducers: {} })
