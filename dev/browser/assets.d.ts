@@ -1,0 +1,9 @@
+declare module "*.ttf" {
+  const address: string
+  export default address
+}
+
+declare module "*.wasm" {
+  const address: string
+  export default address
+}

@@ -1,0 +1,3 @@
+import type { SamplePart } from "./part.ts"
+
+export const requests: SamplePart = {}

@@ -1,0 +1,16 @@
+import { defineConfig } from "@playwright/test"
+import { chromiumOptions } from "./dev/chromium.ts"
+
+export default defineConfig({
+  globalSetup: "./test/browser/setup.ts",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: "only-on-failure" },
+  projects: [
+    { name: "flows", testDir: "test/flows" },
+    { name: "screens", testDir: "test/screens" },
+  ],
+})

@@ -1,0 +1,4 @@
+import { scene } from "../browser/scene.ts"
+
+scene("home-guest", { states: true })
+scene("home-donor", { as: "donor", height: 1700 })
