@@ -27,5 +27,5 @@ export const runPreview = (
   // The map's worker is loaded by address, so it must be served as a file of its own.
   const worker = "maplibre-gl-worker.mjs"
   copyFileSync(resolve(`maplibre-gl/dist/${worker}`), `${projectRoot}dev/public/${worker}`)
-  return runExpo([command, ...args], { cwd: `${projectRoot}dev`, ...options })
+  return runExpo([command, "dev", ...args], options)
 }

@@ -16,7 +16,7 @@ import { TEST_TIME } from "../support/server.ts"
 
 const bundleApp = async () => {
   if (process.env.REUSE_BUNDLE) return
-  const bundler = runPreview("export", ["--platform", "web", "--no-minify"], {
+  const bundler = runPreview("export", ["-p", "web"], {
     stdio: ["ignore", "ignore", "inherit"],
   })
   const [code] = await once(bundler, "exit")
