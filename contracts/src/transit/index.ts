@@ -1,1 +1,5 @@
-export {}
+export * from "./arrivals.ts"
+export * from "./feed-health.ts"
+export * from "./network.ts"
+export * from "./notices.ts"
+export * from "./vehicles.ts"

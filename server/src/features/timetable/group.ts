@@ -1,0 +1,6 @@
+/** Adds `item` to the list kept under `key`. */
+export const addTo = <Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void => {
+  const group = groups.get(key)
+  if (group) group.push(item)
+  else groups.set(key, [item])
+}
