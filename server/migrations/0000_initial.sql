@@ -60,6 +60,25 @@ CREATE TABLE "completed_steps" (
 	"completed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "points_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "points_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"reason" text NOT NULL,
+	"cause" text NOT NULL,
+	"label" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_entries_once_per_cause" UNIQUE("user_id","reason","cause"),
+	CONSTRAINT "points_entries_only_vouchers_cost" CHECK ("points_entries"."amount" > 0 or "points_entries"."reason" = 'redeem')
+);
+--> statement-breakpoint
+CREATE TABLE "streaks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"days" integer NOT NULL,
+	"longest" integer NOT NULL,
+	"last_day" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quotas" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -67,11 +86,73 @@ CREATE TABLE "quotas" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"description" text NOT NULL,
+	"description_en" text,
+	"points_cost" integer NOT NULL,
+	"picture_id" uuid,
+	"valid_until" timestamp (3) with time zone NOT NULL,
+	"limit_per_person" integer NOT NULL,
+	"stock" integer,
+	"taken" integer DEFAULT 0 NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"take_down_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "campaigns_within_stock" CHECK ("campaigns"."taken" between 0 and coalesce("campaigns"."stock", "campaigns"."taken"))
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"merchant_id" uuid,
+	"name" text,
+	"category" text,
+	"address" text,
+	"opening_hours" text,
+	"lat" double precision,
+	"lng" double precision,
+	"picture_id" uuid,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "shops_merchant_unique" UNIQUE("merchant_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"user_id" uuid,
+	"turn" integer NOT NULL,
+	"code" text NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"description" text NOT NULL,
+	"description_en" text,
+	"points_cost" integer NOT NULL,
+	"status" text DEFAULT 'issued' NOT NULL,
+	"purchase_key" text NOT NULL,
+	"redeem_key" text,
+	"reminded" boolean DEFAULT false NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"redeemed_at" timestamp (3) with time zone,
+	CONSTRAINT "vouchers_code_unique" UNIQUE("code"),
+	CONSTRAINT "vouchers_once_per_key" UNIQUE("user_id","purchase_key"),
+	CONSTRAINT "vouchers_once_per_turn" UNIQUE("campaign_id","user_id","turn")
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streaks" ADD CONSTRAINT "streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shops" ADD CONSTRAINT "shops_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_by_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -80,4 +161,12 @@ CREATE INDEX "sign_in_codes_by_address" ON "sign_in_codes" USING btree ("address
 CREATE INDEX "users_by_inviter" ON "users" USING btree ("invited_by") WHERE "users"."invited_by" is not null;--> statement-breakpoint
 CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."role" <> 'resident';--> statement-breakpoint
 CREATE INDEX "staff_actions_by_time" ON "staff_actions" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "staff_actions_by_staff" ON "staff_actions" USING btree ("staff_id");
+CREATE INDEX "staff_actions_by_staff" ON "staff_actions" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "points_entries_by_user" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_by_end" ON "campaigns" USING btree ("valid_until");--> statement-breakpoint
+CREATE INDEX "campaigns_by_shop" ON "campaigns" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_by_picture" ON "campaigns" USING btree ("picture_id");--> statement-breakpoint
+CREATE INDEX "shops_by_picture" ON "shops" USING btree ("picture_id");--> statement-breakpoint
+CREATE INDEX "vouchers_by_holder" ON "vouchers" USING btree ("user_id","issued_at","id");--> statement-breakpoint
+CREATE INDEX "vouchers_waiting" ON "vouchers" USING btree ("expires_at") WHERE "vouchers"."status" = 'issued';

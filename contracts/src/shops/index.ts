@@ -1,1 +1,2 @@
-export {}
+export * from "./shop.ts"
+export * from "./voucher.ts"

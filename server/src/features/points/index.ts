@@ -1,3 +1,6 @@
 import type { Feature } from "../../core/feature.ts"
 
+export { awardPoints, holdBalances } from "./award.ts"
+export { entering, enterPoints } from "./ledger.ts"
+
 export const points: Feature = {}
