@@ -60,6 +60,15 @@ CREATE TABLE "completed_steps" (
 	"completed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"is_public" boolean NOT NULL,
+	"uses" integer NOT NULL,
+	"town_file" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "points_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "points_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -147,6 +156,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -162,6 +172,8 @@ CREATE INDEX "users_by_inviter" ON "users" USING btree ("invited_by") WHERE "use
 CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."role" <> 'resident';--> statement-breakpoint
 CREATE INDEX "staff_actions_by_time" ON "staff_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_staff" ON "staff_actions" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "media_by_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_unused" ON "media" USING btree ("created_at") WHERE "media"."uses" = 0;--> statement-breakpoint
 CREATE INDEX "points_entries_by_user" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_by_end" ON "campaigns" USING btree ("valid_until");--> statement-breakpoint

@@ -1,4 +1,6 @@
-export type MediaSize = "thumbnail" | "full"
+import type { MediaSize } from "@meydan/contracts"
+
+export const mediaPath = (id: string, size: MediaSize): string => `/media/${id}?size=${size}`
 
 export const mediaUrl = (apiUrl: string, id: string, size: MediaSize): string =>
-  `${apiUrl}/media/${id}?size=${size}`
+  apiUrl + mediaPath(id, size)

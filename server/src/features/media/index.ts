@@ -1,3 +1,12 @@
 import type { Feature } from "../../core/feature.ts"
+import { clearUnusedPictures } from "./clear-unused.ts"
+import { endpoints } from "./endpoints.ts"
 
-export const media: Feature = {}
+export { attachPictures, releasePictures, replacePictures } from "./attach.ts"
+export { storePicture } from "./store.ts"
+export { listTownPictures } from "./town-pictures.ts"
+
+export const media: Feature = {
+  endpoints,
+  schedules: [{ name: "clear-unused-pictures", every: "hour", run: clearUnusedPictures }],
+}
