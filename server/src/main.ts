@@ -1,3 +1,4 @@
+import { gorushPush } from "./adapters/gorush-push.ts"
 import { kannelSms } from "./adapters/kannel-sms.ts"
 import { smtpMailer } from "./adapters/smtp-mailer.ts"
 import { systemClock } from "./adapters/system-clock.ts"
@@ -19,6 +20,7 @@ runMain(async () => {
     clock: systemClock,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : undefined,
+    push: settings.PUSH_URL ? gorushPush(settings.PUSH_URL, settings.PUSH_IOS_TOPIC) : undefined,
     db: await openDatabase(settings.DATABASE_URL),
   })
   stopOnSignal(server.stop)

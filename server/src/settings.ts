@@ -48,6 +48,7 @@ export const productionSettingsSchema = serverSettingsSchema.extend({
   MAIL_FROM: z.string().includes("@", "must be an address such as Meydan <meydan@example.org>"),
   SMS_URL: httpUrl.optional(),
   PUSH_URL: httpUrl.optional(),
+  PUSH_IOS_TOPIC: z.string().optional(),
   BUS_FEED_URL: httpUrl.optional(),
   BUS_FEED_MAPPING: z.string().optional(),
   ASSISTANT_URL: httpUrl.optional(),

@@ -1,45 +1,70 @@
-import { Logger, parseCronItems, run, type TaskList } from "graphile-worker"
+import { EventEmitter } from "node:events"
+import { Logger, parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker"
 import type { Deps } from "../core/deps.ts"
 import { rootCause } from "../core/errors.ts"
 import type { Stop } from "../core/feature.ts"
 import { scrub } from "../core/log.ts"
-import type { JobHandler, Schedule } from "./job.ts"
+import type { JobHandler, Lane, Schedule } from "./job.ts"
+import { startRecovery } from "./recovery.ts"
 
-const JOBS_AT_ONCE = 6
+const LANES: { lane: Lane; concurrency: number }[] = [
+  { lane: "general", concurrency: 4 },
+  { lane: "push", concurrency: 4 },
+  { lane: "mail", concurrency: 6 },
+  // Few, so that the gateway always has room for a sign-in code.
+  { lane: "sms", concurrency: 2 },
+]
+
 const CRON = { minute: "* * * * *", hour: "17 * * * *" }
+
+const taskOf =
+  (deps: Deps, { name, handle }: JobHandler): Task =>
+  async (payload, { abortSignal: signal, job }) => {
+    try {
+      await handle(deps, payload, { signal, isLastAttempt: job.attempts >= job.max_attempts })
+    } catch (err) {
+      deps.log.warn({ err, job: name }, "job failed")
+      // The queue stores this message.
+      throw new Error(scrub(rootCause(err).message))
+    }
+  }
 
 export const startWorker = async (
   deps: Deps,
   jobs: JobHandler[],
   schedules: Schedule[],
 ): Promise<Stop> => {
-  const handlers = [...jobs, ...schedules.map(({ name, run }) => ({ name, handle: run }))]
-  const taskList: TaskList = {}
-  for (const { name, handle } of handlers) {
-    taskList[name] = async (payload, { abortSignal }) => {
-      try {
-        await handle(deps, payload, abortSignal)
-      } catch (err) {
-        deps.log.warn({ err, job: name }, "job failed")
-        // The queue stores this message.
-        throw new Error(scrub(rootCause(err).message))
-      }
-    }
-  }
+  const handlers = [
+    ...jobs,
+    ...schedules.map(({ name, run }): JobHandler => ({ name, lane: "general", handle: run })),
+  ]
+  const cronItems = schedules.map(({ name, every }) => ({
+    task: name,
+    match: CRON[every],
+    options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name },
+  }))
 
-  const runner = await run({
-    pgPool: deps.db.$client,
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    logger: new Logger(() => (_level, message) => deps.log.debug(scrub(message))),
-    taskList,
-    parsedCronItems: parseCronItems(
-      schedules.map(({ name, every }) => ({
-        task: name,
-        match: CRON[every],
-        options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name },
-      })),
-    ),
-  })
-  return () => runner.stop()
+  const runnerIds = new Set<string>()
+  const runners = await Promise.all(
+    LANES.map(({ lane, concurrency }) => {
+      const events = new EventEmitter() as WorkerEvents
+      events.on("pool:create", ({ workerPool }) => runnerIds.add(workerPool.id))
+      return run({
+        pgPool: deps.db.$client,
+        concurrency,
+        events,
+        noHandleSignals: true,
+        logger: new Logger(() => (_level, message) => deps.log.debug(scrub(message))),
+        taskList: Object.fromEntries(
+          handlers.filter((job) => job.lane === lane).map((job) => [job.name, taskOf(deps, job)]),
+        ),
+        parsedCronItems: parseCronItems(lane === "general" ? cronItems : []),
+      })
+    }),
+  )
+  const stopRecovery = startRecovery(deps, runnerIds)
+  return async () => {
+    await Promise.all(runners.map((runner) => runner.stop()))
+    await stopRecovery()
+  }
 }

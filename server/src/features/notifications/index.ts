@@ -1,3 +1,15 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
+import { sendMail, sendSms } from "./fallback.ts"
+import { fanOut } from "./fan-out.ts"
+import { pushAgain } from "./follow-up.ts"
+import { clearOldNotifications } from "./inbox.ts"
 
-export const notifications: Feature = {}
+export { amongDonors, listeningForAlerts } from "./audience.ts"
+export { alertDonors, type Message, notify, withdrawNotifications } from "./notify.ts"
+
+export const notifications: Feature = {
+  endpoints,
+  jobs: [fanOut, pushAgain, sendMail, sendSms],
+  schedules: [{ name: "clear-old-notifications", every: "hour", run: clearOldNotifications }],
+}

@@ -1,0 +1,90 @@
+import {
+  after,
+  DAY,
+  type InboxItem,
+  type InboxReading,
+  type InboxSummary,
+  type Page,
+  type PageQuery,
+} from "@meydan/contracts"
+import { and, desc, eq, inArray, lt, not, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps.ts"
+import { newestFirst } from "../../db/paging.ts"
+import { inboxEntries, notifications } from "../../db/schema/notifications.ts"
+import type { Caller } from "../../http/endpoint.ts"
+import { stillTrue } from "./record.ts"
+
+const KEPT_FOR = 90 * DAY
+const CLEARED_AT_ONCE = 200
+
+const itemColumns = {
+  id: notifications.id,
+  kind: notifications.kind,
+  title: notifications.title,
+  body: notifications.body,
+  link: notifications.link,
+  read: inboxEntries.read,
+  createdAt: inboxEntries.createdAt,
+}
+
+const itsNotification = eq(notifications.id, inboxEntries.notificationId)
+
+const present = (row: Omit<InboxItem, "createdAt"> & { createdAt: Date }): InboxItem => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+})
+
+export const listInbox = async (
+  { db, clock }: Deps,
+  caller: Caller,
+  query: PageQuery,
+): Promise<Page<InboxItem>> => {
+  const paging = newestFirst(inboxEntries.createdAt, inboxEntries.notificationId, query)
+  const rows = await db
+    .select(itemColumns)
+    .from(inboxEntries)
+    .innerJoin(notifications, itsNotification)
+    .where(and(eq(inboxEntries.userId, caller.id), stillTrue(clock.now()), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit)
+  return paging.toPage(rows, (row) => row.createdAt, present)
+}
+
+export const summariseInbox = async (
+  { db, clock }: Deps,
+  caller: Caller,
+): Promise<InboxSummary> => {
+  const [newest] = await db
+    .select({ item: itemColumns, unread: sql<number>`(count(*) over ())::int` })
+    .from(inboxEntries)
+    .innerJoin(notifications, itsNotification)
+    .where(and(eq(inboxEntries.userId, caller.id), not(inboxEntries.read), stillTrue(clock.now())))
+    .orderBy(desc(inboxEntries.notificationId))
+    .limit(1)
+  return { unread: newest?.unread ?? 0, newestUnread: newest ? present(newest.item) : null }
+}
+
+export const markRead = async (
+  { db }: Deps,
+  caller: Caller,
+  { id }: InboxReading,
+): Promise<void> => {
+  const chosen = id === undefined ? undefined : eq(inboxEntries.notificationId, id)
+  await db
+    .update(inboxEntries)
+    .set({ read: true })
+    .where(and(eq(inboxEntries.userId, caller.id), not(inboxEntries.read), chosen))
+}
+
+/** A few at a time, because each takes its inbox entries with it. */
+export const clearOldNotifications = async ({ db, clock }: Deps): Promise<void> => {
+  const old = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lt(notifications.createdAt, after(clock.now(), -KEPT_FOR)))
+    .limit(CLEARED_AT_ONCE)
+  for (;;) {
+    const { rowCount } = await db.delete(notifications).where(inArray(notifications.id, old))
+    if (rowCount !== CLEARED_AT_ONCE) return
+  }
+}

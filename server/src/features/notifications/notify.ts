@@ -1,0 +1,73 @@
+import type { NotificationKind, Wording } from "@meydan/contracts"
+import { and, eq, type SQL, sql } from "drizzle-orm"
+import type { BaseDeps } from "../../core/deps.ts"
+import { found } from "../../core/errors.ts"
+import type { Transaction } from "../../db/connect.ts"
+import { users } from "../../db/schema/accounts.ts"
+import { type DonorAudience, inboxEntries, notifications } from "../../db/schema/notifications.ts"
+import { fanOut } from "./fan-out.ts"
+import { stillTrue } from "./record.ts"
+import { priorityOf } from "./rules.ts"
+
+export type Message = {
+  kind: NotificationKind
+  title: Wording
+  body: Wording
+  /** The screen to open, as a path under `meydan://`. */
+  link: string
+  /** A page on this server, which mail and SMS link to. */
+  publicPath?: string
+  /** A name by which `withdrawNotifications` finds it. */
+  topic?: string
+  /** From then on it is neither sent nor shown. */
+  validUntil?: Date
+}
+
+const write = async (
+  tx: Transaction,
+  values: typeof notifications.$inferInsert,
+): Promise<number> => {
+  const { id } = found(
+    await tx.insert(notifications).values(values).returning({ id: notifications.id }),
+  )
+  await fanOut.enqueue(tx, { id }, { priority: priorityOf(values.kind) })
+  return id
+}
+
+const named = (to: string | string[]): SQL =>
+  to === "staff" ? eq(users.role, "staff") : sql`${users.id} = any(${sql.param([to].flat())})`
+
+/** Call it in the transaction of its cause. `to` is a user's id, several ids, or `"staff"`. */
+export const notify = async (
+  { clock }: BaseDeps,
+  tx: Transaction,
+  { to, ...message }: Message & { to: string | string[] },
+): Promise<void> => {
+  if (to.length === 0) return
+  const createdAt = clock.now()
+  const id = await write(tx, { ...message, createdAt })
+  await tx.execute(sql`
+    insert into ${inboxEntries} (notification_id, user_id, created_at)
+    select ${id}, ${users.id}, ${createdAt} from ${users} where ${named(to)}`)
+}
+
+/** Costs the caller the same for ten donors as for 50,000. Returns the notification's id. */
+export const alertDonors = (
+  { clock }: BaseDeps,
+  tx: Transaction,
+  donors: DonorAudience,
+  message: Message,
+): Promise<number> => write(tx, { ...message, donors, createdAt: clock.now() })
+
+/** What was said under this topic is no longer true: it stops going out, and leaves inboxes. */
+export const withdrawNotifications = async (
+  { clock }: BaseDeps,
+  tx: Transaction,
+  topic: string,
+): Promise<void> => {
+  const now = clock.now()
+  await tx
+    .update(notifications)
+    .set({ validUntil: now })
+    .where(and(eq(notifications.topic, topic), stillTrue(now)))
+}
