@@ -8,6 +8,7 @@ import { positionSlice } from "./position/slice"
 import { riderSlice } from "./rider/slice"
 import { sessionSlice } from "./session/slice"
 import { settingsSlice } from "./settings/slice"
+import { storiesSlice } from "./stories/slice"
 import { toastSlice } from "./toast/slice"
 
 export const createRootReducer = (device: Device) =>
@@ -20,4 +21,5 @@ export const createRootReducer = (device: Device) =>
     offline: persisted(device, offlineSlice),
     drafts: persisted(device, draftsSlice),
     rider: persisted(device, riderSlice),
+    stories: persisted(device, storiesSlice),
   })

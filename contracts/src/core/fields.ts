@@ -22,6 +22,17 @@ export const typedText = (min: number, max: number): z.ZodString =>
     })
     .meta({ minLength: min, maxLength: max })
 
+/** Text that may be left out. Left empty, it is stored as `null`. */
+export const optionalText = (
+  max: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> =>
+  typedText(0, max)
+    .nullish()
+    .transform((text) => text || null)
+
 export const idSchema = z.uuid()
 export const idParamsSchema = z.object({ id: idSchema })
 

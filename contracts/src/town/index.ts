@@ -8,6 +8,7 @@ export const townSchema = z.object({
   /** The zone's offsets around now, oldest first. Phones cannot be relied on to know named zones. */
   utcOffsets: z.array(z.object({ from: instantSchema, minutes: z.number() })),
   callingCode: z.string(),
+  privacyContact: z.string().optional(),
   sms: z.boolean(),
   push: z.boolean(),
   busFeed: z.boolean(),

@@ -17,6 +17,8 @@ const townFileSchema = z.object({
   country: z.enum(getCountries(), "must be a two-letter country code").default("TR"),
   /** A municipal line that is answered day and night. */
   dutyPhone: z.string().optional(),
+  /** Where residents write about their personal data. The privacy notice shows it. */
+  privacyContact: z.string().optional(),
 })
 
 export type TownFolder = z.infer<typeof townFileSchema> & {

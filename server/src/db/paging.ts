@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from "@meydan/contracts"
-import { desc, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { Column, desc, is, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { z } from "zod"
 import { AppError } from "../core/errors.ts"
 
 type Paging = {
@@ -15,9 +16,12 @@ type Paging = {
   ) => Page<Item>
 }
 
-const readCursor = (cursor: string): SQL => {
-  const [, epoch, id] = /^(\d{1,13})_([\da-f-]{1,36})$/.exec(cursor) ?? []
-  if (!id) throw new AppError("unreadable_input")
+const SERIAL = /^\d{1,15}$/
+
+const readCursor = (cursor: string, idColumn: SQLWrapper): SQL => {
+  const [, epoch, id = ""] = /^(\d{1,13})_(.+)$/.exec(cursor) ?? []
+  const counted = is(idColumn, Column) && idColumn.dataType === "number"
+  if (!(counted ? SERIAL : z.regexes.guid).test(id)) throw new AppError("unreadable_input")
   return sql`(${new Date(Number(epoch))}, ${id})`
 }
 
@@ -27,7 +31,7 @@ export const newestFirst = (
   id: SQLWrapper,
   { cursor, limit }: PageQuery,
 ): Paging => ({
-  where: cursor ? sql`(${time}, ${id}) < ${readCursor(cursor)}` : undefined,
+  where: cursor ? sql`(${time}, ${id}) < ${readCursor(cursor, id)}` : undefined,
   orderBy: [desc(time), desc(id)],
   limit: limit + 1,
   toPage: (rows, timeOf, present) => {

@@ -19,6 +19,7 @@ export const accountApi = api.enhanceEndpoints({ addTagTypes: ["Me"] }).injectEn
         return { data: signedIn.user }
       },
     }),
+    removeAccount: build.mutation<void, void>({ query: () => ({ method: "delete", url: "/me" }) }),
     me: build.query<User, void>({ query: () => "/me", providesTags: ["Me"] }),
     changeProfile: build.mutation<User, ProfileChange>({
       query: (data) => ({ method: "patch", url: "/me", data }),
@@ -26,5 +27,10 @@ export const accountApi = api.enhanceEndpoints({ addTagTypes: ["Me"] }).injectEn
   }),
 })
 
-export const { useSendCodeMutation, useVerifyCodeMutation, useMeQuery, useChangeProfileMutation } =
-  accountApi
+export const {
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useMeQuery,
+  useChangeProfileMutation,
+  useRemoveAccountMutation,
+} = accountApi

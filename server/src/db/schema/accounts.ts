@@ -34,6 +34,7 @@ export const users = pgTable(
   },
   (table) => [
     check("users_points_not_negative", sql`${table.points} >= 0`),
+    index("users_by_joining").on(table.createdAt),
     index("users_by_inviter")
       .on(table.invitedBy)
       .where(sql`${table.invitedBy} is not null`),

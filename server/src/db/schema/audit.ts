@@ -2,6 +2,7 @@ import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant, primaryId } from "../columns.ts"
 import { users } from "./accounts.ts"
 
+/** Kept for good: it is the municipality's record of who did what, and grows by a few rows a day. */
 export const staffActions = pgTable(
   "staff_actions",
   {

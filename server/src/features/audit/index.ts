@@ -1,5 +1,6 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
 
 export { recordStaffAction } from "./record.ts"
 
-export const audit: Feature = {}
+export const audit: Feature = { endpoints }

@@ -1,16 +1,16 @@
 import { roleSchema } from "@meydan/contracts"
-import { eq } from "drizzle-orm"
 import { OperatorError } from "../../core/errors.ts"
 import type { Feature } from "../../core/feature.ts"
-import { users } from "../../db/schema/accounts.ts"
 import { findOrCreateAccount, parseAddress } from "../accounts/index.ts"
+import { setRole } from "./set-role.ts"
 
 export const commands: Feature["commands"] = (admin, withDeps) => {
   admin
     .command("grant-role <address> <role>")
     .description("give a phone number or e-mail address a role, creating the account if needed")
     .action((typedAddress: string, typedRole: string) =>
-      withDeps(async ({ db, clock, town }) => {
+      withDeps(async (deps) => {
+        const { db, clock, town } = deps
         const role = roleSchema.safeParse(typedRole.toLowerCase()).data
         if (!role) {
           throw new OperatorError(`"${typedRole}" is not a role: ${roleSchema.options.join(", ")}.`)
@@ -21,7 +21,7 @@ export const commands: Feature["commands"] = (admin, withDeps) => {
         }
         await db.transaction(async (tx) => {
           const { user } = await findOrCreateAccount(tx, clock.now(), address)
-          await tx.update(users).set({ role }).where(eq(users.id, user.id))
+          await setRole(deps, tx, user, role)
         })
         console.log(`${address.value} is now ${role}.`)
       }),

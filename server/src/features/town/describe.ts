@@ -26,6 +26,7 @@ export const describeTown = (deps: Deps): Town => ({
   centre: deps.town.centre,
   utcOffsets: offsetsAround(deps).memo(deps.town.time.dayOf(deps.clock.now())),
   callingCode: getCountryCallingCode(deps.town.country),
+  privacyContact: deps.town.privacyContact,
   sms: deps.sms !== undefined,
   push: deps.push !== undefined,
   busFeed: deps.vehicleFeed !== undefined,

@@ -1,0 +1,14 @@
+import type { Role } from "@meydan/contracts"
+import { eq } from "drizzle-orm"
+import type { BaseDeps } from "../../core/deps.ts"
+import type { Transaction } from "../../db/connect.ts"
+import { type UserRow, users } from "../../db/schema/accounts.ts"
+
+export const setRole = async (
+  _deps: BaseDeps,
+  tx: Transaction,
+  user: UserRow,
+  role: Role,
+): Promise<void> => {
+  await tx.update(users).set({ role }).where(eq(users.id, user.id))
+}

@@ -1,0 +1,25 @@
+import GroupedCard from "components/GroupedCard/GroupedCard"
+import MenuRow from "components/MenuRow/MenuRow"
+import Screen from "components/Screen/Screen"
+import { useOpenLink } from "hooks/useOpenLink"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { STAFF_MENU } from "./menu"
+
+const StaffConsoleScreen = (): ReactElement => {
+  const { t } = useTranslation()
+  const openLink = useOpenLink()
+  return (
+    <Screen canvas layout="page" title={t("staff_title")}>
+      {STAFF_MENU.map(({ title, rows }) => (
+        <GroupedCard key={title} flush label={t(title)}>
+          {rows.map(({ link, label, icon }) => (
+            <MenuRow key={link} icon={icon} label={t(label)} onPress={() => openLink(link)} />
+          ))}
+        </GroupedCard>
+      ))}
+    </Screen>
+  )
+}
+
+export default StaffConsoleScreen
