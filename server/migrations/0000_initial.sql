@@ -187,6 +187,19 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_once_per_turn" UNIQUE("campaign_id","user_id","turn")
 );
 --> statement-breakpoint
+CREATE TABLE "timetable_patterns" (
+	"version" text NOT NULL,
+	"position" integer NOT NULL,
+	"pattern" json NOT NULL,
+	CONSTRAINT "timetable_patterns_version_position_pk" PRIMARY KEY("version","position")
+);
+--> statement-breakpoint
+CREATE TABLE "timetables" (
+	"version" text PRIMARY KEY NOT NULL,
+	"network" json NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +215,7 @@ ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN K
 ALTER TABLE "shops" ADD CONSTRAINT "shops_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timetable_patterns" ADD CONSTRAINT "timetable_patterns_version_timetables_version_fk" FOREIGN KEY ("version") REFERENCES "public"."timetables"("version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_by_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -1,4 +1,6 @@
-/** One bus, as a feed reports it. */
+import type { Day } from "@meydan/contracts"
+
+/** One bus, as a feed reports it. The server checks every field before using it. */
 export type VehicleReport = {
   vehicleId: string
   lat: number
@@ -11,6 +13,27 @@ export type VehicleReport = {
   at?: number
 }
 
-export type FeedReading = { vehicles: VehicleReport[] }
+/** A trip that will not run as timetabled. */
+export type TripChange = {
+  tripId: string
+  /** Its service day. Without one, the change is to the run nearest the present. */
+  day?: Day
+  /** Seconds into the service day, which tell the runs of a frequency apart. */
+  start?: number
+  cancelled: boolean
+  skippedStops: { stopId?: string; sequence?: number }[]
+}
+
+export type FeedReading = {
+  vehicles: VehicleReport[]
+  tripChanges?: TripChange[]
+  /** When the feed says that it was made, in epoch milliseconds. */
+  madeAt?: number
+  /** How many entries could not be read. */
+  malformed?: number
+}
+
+/** The feed answered, but with something that is not a feed, such as an error page. */
+export class UnreadableFeedError extends Error {}
 
 export type VehicleFeed = { read: (signal: AbortSignal) => Promise<FeedReading> }

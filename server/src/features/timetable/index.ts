@@ -1,4 +1,8 @@
+import { SECOND } from "@meydan/contracts"
 import type { Feature } from "../../core/feature.ts"
+import { repeat } from "../../core/repeat.ts"
+import { commands } from "./commands.ts"
+import { refreshTimetable } from "./store.ts"
 
 export { NO_TIMETABLE } from "./assemble.ts"
 export {
@@ -10,7 +14,15 @@ export {
   spanOf,
 } from "./calendar.ts"
 export { addTo } from "./group.ts"
+export { readGtfs } from "./gtfs/read.ts"
 export * from "./model.ts"
 export { pointAlong } from "./shape.ts"
+export { currentTimetable, refreshTimetable, replaceTimetable } from "./store.ts"
 
-export const timetable: Feature = {}
+export const timetable: Feature = {
+  commands,
+  start: async (deps) => {
+    await refreshTimetable(deps)
+    return repeat(deps.log, "loading the timetable", SECOND, () => refreshTimetable(deps))
+  },
+}

@@ -17,6 +17,8 @@ export type ShapePoint = { lat: number; lng: number; along: number }
 /** One call of a pattern. A loop calls at some stops twice. */
 export type PatternStop = {
   stop: Stop
+  /** The file's `stop_sequence`, by which live feeds name a call. */
+  sequence: number
   /** Metres along the pattern's shape. Never less than the call before. */
   along: number
   /** False at the last call, where a trip only ends. */
