@@ -1,3 +1,14 @@
 import type { ErrorTable } from "../core/errors.ts"
 
-export const placesErrors = {} as const satisfies ErrorTable
+export const placesErrors = {
+  too_far_to_check_in: {
+    status: 422,
+    tr: "Buraya {distance} uzaktasınız. Ziyaretinizin sayılması için en çok {limitMetres} m uzakta olmalısınız.",
+    en: "You are {distance} away. Come within {limitMetres} m for your visit to count.",
+  },
+  already_visited: {
+    status: 409,
+    tr: "Burayı daha önce ziyaret ettiniz.",
+    en: "You have already visited this place.",
+  },
+} as const satisfies ErrorTable

@@ -1,1 +1,3 @@
-export {}
+export * from "./check-in.ts"
+export * from "./place.ts"
+export * from "./search.ts"

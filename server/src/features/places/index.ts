@@ -1,3 +1,7 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
+import { loadStarterPlaces } from "./load-starter.ts"
 
-export const places: Feature = {}
+export { searchPlaces } from "./guide.ts"
+
+export const places: Feature = { endpoints, start: loadStarterPlaces }
