@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "devices" (
 	"token" text PRIMARY KEY NOT NULL,
 	"platform" text NOT NULL,
@@ -181,6 +182,42 @@ CREATE TABLE "quotas" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "civic_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "civic_requests_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid,
+	"draft_key" text NOT NULL,
+	"kind" text NOT NULL,
+	"category" text NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"fixed" boolean,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "civic_requests_number_unique" UNIQUE("number"),
+	CONSTRAINT "civic_requests_once_per_draft" UNIQUE("user_id","draft_key")
+);
+--> statement-breakpoint
+CREATE TABLE "request_updates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"staff_id" uuid,
+	"from_status" text NOT NULL,
+	"to_status" text NOT NULL,
+	"message" text NOT NULL,
+	"photo_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "request_updates_in_order" UNIQUE("request_id","revision")
+);
+--> statement-breakpoint
 CREATE TABLE "campaigns" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"shop_id" uuid NOT NULL,
@@ -263,6 +300,9 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "visits" ADD CONSTRAINT "visits_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "civic_requests" ADD CONSTRAINT "civic_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_updates" ADD CONSTRAINT "request_updates_request_id_civic_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."civic_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_updates" ADD CONSTRAINT "request_updates_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -290,6 +330,18 @@ CREATE INDEX "notifications_by_topic" ON "notifications" USING btree ("topic") W
 CREATE INDEX "visits_by_place" ON "visits" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "visits_by_time" ON "visits" USING btree ("visited_at");--> statement-breakpoint
 CREATE INDEX "points_entries_by_user" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_user" ON "civic_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_time" ON "civic_requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_status" ON "civic_requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_sort" ON "civic_requests" USING btree ("category","kind","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "civic_requests_open_by_time" ON "civic_requests" USING btree ("created_at","id") WHERE "civic_requests"."status" in ('submitted', 'in_review', 'in_progress');--> statement-breakpoint
+CREATE INDEX "civic_requests_open_by_place" ON "civic_requests" USING btree ("category","lat","lng") WHERE "civic_requests"."status" in ('submitted', 'in_review', 'in_progress');--> statement-breakpoint
+CREATE INDEX "civic_requests_disputed" ON "civic_requests" USING btree ("created_at","id") WHERE not "civic_requests"."fixed";--> statement-breakpoint
+CREATE INDEX "civic_requests_by_resolution" ON "civic_requests" USING btree ("resolved_at");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_category_resolution" ON "civic_requests" USING btree ("category","resolved_at");--> statement-breakpoint
+CREATE INDEX "civic_requests_by_text" ON "civic_requests" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "request_updates_by_staff" ON "request_updates" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "request_updates_by_photo" ON "request_updates" USING btree ("photo_id") WHERE "request_updates"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_by_end" ON "campaigns" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "campaigns_by_shop" ON "campaigns" USING btree ("shop_id","created_at","id");--> statement-breakpoint

@@ -1,1 +1,3 @@
-export {}
+export * from "./queue.ts"
+export * from "./request.ts"
+export * from "./status.ts"

@@ -5,7 +5,7 @@ import { requireQuota } from "../../core/quota.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { storePicture } from "./store.ts"
 
-const UPLOADS_AN_HOUR: Record<Role, number> = { resident: 60, merchant: 60, staff: 300 }
+const UPLOADS_AN_HOUR: Record<Role, number> = { resident: 120, merchant: 120, staff: 600 }
 
 /** JPEG, PNG and WebP. Nothing else that a user sends reaches a decoder, SVG least of all. */
 const PHOTO_SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/
