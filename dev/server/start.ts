@@ -40,7 +40,7 @@ export const startDevServer = async (options: Options): Promise<DevServer> => {
     clock: systemClock,
     town: loadTown(settings.TOWN_DIR),
     log: createLog(settings.LOG_LEVEL),
-    db: await openDatabase(settings.DATABASE_URL),
+    db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
     vehicleFeed: {
       read: (signal) =>
         panel.busFeedCut ? Promise.reject(new Error("The feed is cut")) : buses.read(signal),

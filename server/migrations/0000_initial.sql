@@ -314,6 +314,7 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_by_previous_hash" ON "sessions" USING btree ("previous_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_address" ON "sign_in_codes" USING btree ("address_hash");--> statement-breakpoint
 CREATE INDEX "users_by_joining" ON "users" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "users_listening_for_blood" ON "users" USING btree ("id","blood_group") WHERE "users"."blood_alerts";--> statement-breakpoint
 CREATE INDEX "users_by_inviter" ON "users" USING btree ("invited_by") WHERE "users"."invited_by" is not null;--> statement-breakpoint
 CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."role" <> 'resident';--> statement-breakpoint
 CREATE INDEX "staff_actions_by_time" ON "staff_actions" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { gorushPush } from "./adapters/gorush-push.ts"
 import { kannelSms } from "./adapters/kannel-sms.ts"
+import { sentryReports } from "./adapters/sentry-reports.ts"
 import { smtpMailer } from "./adapters/smtp-mailer.ts"
 import { systemClock } from "./adapters/system-clock.ts"
 import { createLog } from "./core/log.ts"
@@ -12,7 +13,13 @@ import { productionSettingsSchema, readSettings } from "./settings.ts"
 runMain(async () => {
   const settings = readSettings(productionSettingsSchema)
   const town = loadTown(settings.TOWN_DIR)
-  const log = createLog(settings.LOG_LEVEL)
+  const crashes = settings.SENTRY_DSN ? await sentryReports(settings.SENTRY_DSN) : undefined
+  const log = createLog(settings.LOG_LEVEL, crashes?.report)
+  process.on("uncaughtException", (err) => {
+    log.fatal({ err }, "crashed")
+    void Promise.resolve(crashes?.flush()).finally(() => process.exit(1))
+  })
+
   const server = await startServer({
     settings,
     town,
@@ -21,7 +28,7 @@ runMain(async () => {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : undefined,
     push: settings.PUSH_URL ? gorushPush(settings.PUSH_URL, settings.PUSH_IOS_TOPIC) : undefined,
-    db: await openDatabase(settings.DATABASE_URL),
+    db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
   })
   stopOnSignal(server.stop)
   log.info({ url: server.url, town: town.name }, "listening")

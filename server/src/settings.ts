@@ -19,6 +19,7 @@ const count = z.coerce.number().int().min(0)
 export const baseSettingsSchema = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host:5432/meydan"),
   TOWN_DIR: z.string().default("towns/canakkale"),
+  DATABASE_POOL_SIZE: count.min(10).default(24),
   MEDIA_DIR: z.string().default("media"),
 })
 
@@ -39,6 +40,8 @@ export const serverSettingsSchema = baseSettingsSchema.extend({
   ).optional(),
   SMS_DAILY_BUDGET: count.default(5000),
   BLOOD_SMS_DAILY_BUDGET: count.default(5000),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: count.max(65_535).optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 })
 export type ServerSettings = z.infer<typeof serverSettingsSchema>

@@ -30,7 +30,13 @@ export const startTestServer = async ({
   const database = await scratchDatabase(template?.databaseUrl)
   const mediaDir = mkdtempSync(join(tmpdir(), "meydan-media-"))
   if (template) cpSync(template.mediaDir, mediaDir, { recursive: true })
-  const env = { DATABASE_URL: database.url, MEDIA_DIR: mediaDir, ...settings }
+  // Small pools let several servers run within PostgreSQL's default of 100 connections.
+  const env = {
+    DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: "14",
+    MEDIA_DIR: mediaDir,
+    ...settings,
+  }
   const server = await startDevServer({
     settings: { PORT: "0", LOG_LEVEL: "error", ...env },
     ports: { clock, ...ports },

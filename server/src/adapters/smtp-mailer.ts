@@ -18,7 +18,10 @@ export const smtpMailer = (url: string, from: string): Mailer => {
         to: { name: "", address: to },
         subject,
         text,
-        list: stopUrl ? { unsubscribe: stopUrl } : undefined,
+        ...(stopUrl && {
+          list: { unsubscribe: stopUrl },
+          headers: { "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" },
+        }),
       })
     },
   }

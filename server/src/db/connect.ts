@@ -10,8 +10,6 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0]
 /** For code that runs either inside its caller's transaction or on its own. */
 export type Queries = Database | Transaction
 
-const POOL_SIZE = 20
-
 export const withoutPassword = (address: string): string =>
   address.replace(/(:\/\/[^:/@]*):.*@/, "$1:***@")
 
@@ -19,10 +17,10 @@ export const withoutPassword = (address: string): string =>
 const leaveToThePool = (): void => {}
 
 /** Connects, and brings the database up to date. */
-export const openDatabase = async (address: string): Promise<Database> => {
+export const openDatabase = async (address: string, poolSize = 10): Promise<Database> => {
   const pool = new pg.Pool({
     connectionString: address,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: 10 * SECOND,
   })
   pool.on("error", leaveToThePool).on("connect", (client) => client.on("error", leaveToThePool))

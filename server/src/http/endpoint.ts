@@ -4,7 +4,7 @@ import type { Context } from "hono"
 import type { z } from "zod"
 import type { Deps } from "../core/deps.ts"
 
-export type HttpEnv = { Bindings: HttpBindings }
+export type HttpEnv = { Bindings: HttpBindings & { requestId: string; route: string } }
 export type HttpContext = Context<HttpEnv>
 
 /** The signed-in user, as the database has them at this call. */

@@ -17,7 +17,10 @@ const classify = (error: unknown): AppError => {
 
 export const answerFailure = (log: Log, error: unknown, c: HttpContext): Response => {
   const { code, details } = classify(error)
-  if (!(error instanceof AppError)) log.error({ err: error }, "call failed")
+  if (!(error instanceof AppError)) {
+    const level = code === "unavailable" ? "warn" : "error"
+    log[level]({ err: error, requestId: c.env.requestId }, "call failed")
+  }
   if (details?.retryAfterSeconds) c.header("Retry-After", String(details.retryAfterSeconds))
   c.header("Cache-Control", "no-store")
   const message = describeError(code, languageOf(c), details)

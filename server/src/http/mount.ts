@@ -39,6 +39,7 @@ export const mountEndpoints = (
   }
 
   const serve = async (spec: Endpoint, c: HttpContext): Promise<Response> => {
+    c.env.route = spec.path
     if (c.req.url.includes("%00")) throw new AppError("unreadable_input")
     const language = languageOf(c)
     const result = await spec.handle({

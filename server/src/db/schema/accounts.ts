@@ -35,6 +35,9 @@ export const users = pgTable(
   (table) => [
     check("users_points_not_negative", sql`${table.points} >= 0`),
     index("users_by_joining").on(table.createdAt),
+    index("users_listening_for_blood")
+      .on(table.id, table.bloodGroup)
+      .where(sql`${table.bloodAlerts}`),
     index("users_by_inviter")
       .on(table.invitedBy)
       .where(sql`${table.invitedBy} is not null`),

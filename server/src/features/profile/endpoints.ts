@@ -2,6 +2,7 @@ import { profileChangeSchema, userSchema } from "@meydan/contracts"
 import { endpoint } from "../../http/endpoint.ts"
 import { changeProfile } from "./change.ts"
 import { readProfile } from "./read.ts"
+import { removeAccount } from "./remove.ts"
 
 export const endpoints = [
   endpoint(
@@ -24,5 +25,14 @@ export const endpoints = [
       reply: userSchema,
     },
     ({ deps, caller, body }) => changeProfile(deps, caller, body),
+  ),
+  endpoint(
+    {
+      method: "delete",
+      path: "/me",
+      summary: "Delete the caller's account, and sign it out everywhere",
+      access: "signedIn",
+    },
+    ({ deps, caller }) => removeAccount(deps, caller),
   ),
 ]

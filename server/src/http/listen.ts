@@ -1,0 +1,35 @@
+import { once } from "node:events"
+import { createServer, type IncomingMessage, type ServerResponse } from "node:http"
+import type { AddressInfo } from "node:net"
+import { SECOND } from "@meydan/contracts"
+import { OperatorError, rootCause } from "../core/errors.ts"
+import type { Stop } from "../core/feature.ts"
+
+const TIME_TO_FINISH_CALLS = 20 * SECOND
+
+/** Longer than the 15 s between bus polls, and than a proxy keeps an idle connection. */
+const KEEP_ALIVE = 130 * SECOND
+
+export type RunningServer = { url: string; stop: Stop }
+
+/** Stopping takes no new calls, and lets those under way finish. */
+export const listen = async (
+  host: string,
+  port: number,
+  respond: (request: IncomingMessage, response: ServerResponse) => unknown,
+): Promise<RunningServer> => {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, respond)
+  await once(server.listen({ port, host, backlog: 4096 }), "listening").catch((error: unknown) => {
+    throw new OperatorError(`Cannot listen (HOST, PORT): ${rootCause(error).message}`)
+  })
+  return {
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    stop: async () => {
+      const closeFinished = setInterval(() => server.closeIdleConnections(), 50)
+      const giveUp = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH_CALLS)
+      await once(server.close(), "close")
+      clearInterval(closeFinished)
+      clearTimeout(giveUp)
+    },
+  }
+}
