@@ -61,6 +61,47 @@ CREATE TABLE "alert_pauses" (
 	"until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blood_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"blood_group" text NOT NULL,
+	"units" integer NOT NULL,
+	"hospital" text NOT NULL,
+	"pin" jsonb,
+	"contact_phone" text,
+	"note" text,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"pending_since" timestamp (3) with time zone NOT NULL,
+	"reminders_sent" integer DEFAULT 0 NOT NULL,
+	"verified_by" uuid,
+	"verified_at" timestamp (3) with time zone,
+	"alert_id" bigint,
+	"removal_reason" text,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_reveals" (
+	"blood_request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "contact_reveals_blood_request_id_user_id_day_pk" PRIMARY KEY("blood_request_id","user_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "donation_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"blood_request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"rest_ends_on" date,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "donation_offers_once" UNIQUE("blood_request_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "completed_steps" (
 	"name" text PRIMARY KEY NOT NULL,
 	"completed_at" timestamp (3) with time zone NOT NULL
@@ -293,6 +334,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_pauses" ADD CONSTRAINT "alert_pauses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blood_requests" ADD CONSTRAINT "blood_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blood_requests" ADD CONSTRAINT "blood_requests_verified_by_users_id_fk" FOREIGN KEY ("verified_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blood_requests" ADD CONSTRAINT "blood_requests_alert_id_notifications_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."notifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_reveals" ADD CONSTRAINT "contact_reveals_blood_request_id_blood_requests_id_fk" FOREIGN KEY ("blood_request_id") REFERENCES "public"."blood_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_reveals" ADD CONSTRAINT "contact_reveals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donation_offers" ADD CONSTRAINT "donation_offers_blood_request_id_blood_requests_id_fk" FOREIGN KEY ("blood_request_id") REFERENCES "public"."blood_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donation_offers" ADD CONSTRAINT "donation_offers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -320,6 +368,15 @@ CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."
 CREATE INDEX "staff_actions_by_time" ON "staff_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_staff" ON "staff_actions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "alert_pauses_by_end" ON "alert_pauses" USING btree ("until");--> statement-breakpoint
+CREATE INDEX "blood_requests_by_owner" ON "blood_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "blood_requests_by_status" ON "blood_requests" USING btree ("status","deadline");--> statement-breakpoint
+CREATE INDEX "blood_requests_by_verifier" ON "blood_requests" USING btree ("verified_by");--> statement-breakpoint
+CREATE INDEX "blood_requests_by_alert" ON "blood_requests" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "blood_requests_pinned" ON "blood_requests" USING btree ("hospital","created_at") WHERE "blood_requests"."pin" is not null;--> statement-breakpoint
+CREATE INDEX "blood_requests_to_erase" ON "blood_requests" USING btree ("closed_at") WHERE "blood_requests"."contact_phone" is not null;--> statement-breakpoint
+CREATE INDEX "contact_reveals_by_user" ON "contact_reveals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "contact_reveals_by_time" ON "contact_reveals" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "donation_offers_by_donor" ON "donation_offers" USING btree ("user_id","changed_at");--> statement-breakpoint
 CREATE INDEX "posts_by_type" ON "posts" USING btree ("type","published_at","id");--> statement-breakpoint
 CREATE INDEX "posts_by_end" ON "posts" USING btree ("ends_at") WHERE "posts"."ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_by_expiry" ON "stories" USING btree ("expires_at","id");--> statement-breakpoint

@@ -1,1 +1,3 @@
-export {}
+export * from "./donor.ts"
+export * from "./request.ts"
+export * from "./rules.ts"

@@ -24,6 +24,8 @@ export const inboxItemSchema = z.object({
   /** The screen to open, as a path under `meydan://`. */
   link: z.string(),
   read: z.boolean(),
+  /** It is no longer true, and so does not count as unread. */
+  outdated: z.boolean(),
   createdAt: instantSchema,
 })
 export type InboxItem = z.infer<typeof inboxItemSchema>

@@ -1,5 +1,5 @@
 import type { Language, NotificationKind } from "@meydan/contracts"
-import { and, eq, gt, inArray, ne, type SQL, sql } from "drizzle-orm"
+import { and, eq, gt, inArray, notInArray, type SQL, sql } from "drizzle-orm"
 import type { BaseDeps } from "../../core/deps.ts"
 import { devices, users } from "../../db/schema/accounts.ts"
 import { alertPauses } from "../../db/schema/blood.ts"
@@ -26,8 +26,8 @@ export const listeningForAlerts = (now: Date): SQL =>
     select from ${alertPauses}
     where ${eq(alertPauses.userId, users.id)} and ${gt(alertPauses.until, now)})`
 
-export const amongDonors = ({ bloodGroups, except }: DonorAudience, now: Date): SQL | undefined =>
-  and(listeningForAlerts(now), inArray(users.bloodGroup, bloodGroups), ne(users.id, except))
+const amongDonors = ({ bloodGroups, except }: DonorAudience, now: Date): SQL | undefined =>
+  and(listeningForAlerts(now), inArray(users.bloodGroup, bloodGroups), notInArray(users.id, except))
 
 export const wants = (kind: NotificationKind): SQL<boolean> => {
   const { toggle } = KINDS[kind]

@@ -23,15 +23,22 @@ const itemColumns = {
   title: notifications.title,
   body: notifications.body,
   link: notifications.link,
+  validUntil: notifications.validUntil,
   read: inboxEntries.read,
   createdAt: inboxEntries.createdAt,
 }
 
 const itsNotification = eq(notifications.id, inboxEntries.notificationId)
 
-const present = (row: Omit<InboxItem, "createdAt"> & { createdAt: Date }): InboxItem => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
+type ItemRow = Omit<InboxItem, "outdated" | "createdAt"> & {
+  validUntil: Date | null
+  createdAt: Date
+}
+
+const present = ({ validUntil, createdAt, ...item }: ItemRow, now: Date): InboxItem => ({
+  ...item,
+  outdated: validUntil !== null && validUntil <= now,
+  createdAt: createdAt.toISOString(),
 })
 
 export const listInbox = async (
@@ -44,10 +51,14 @@ export const listInbox = async (
     .select(itemColumns)
     .from(inboxEntries)
     .innerJoin(notifications, itsNotification)
-    .where(and(eq(inboxEntries.userId, caller.id), stillTrue(clock.now()), paging.where))
+    .where(and(eq(inboxEntries.userId, caller.id), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
-  return paging.toPage(rows, (row) => row.createdAt, present)
+  return paging.toPage(
+    rows,
+    (row) => row.createdAt,
+    (row) => present(row, clock.now()),
+  )
 }
 
 export const summariseInbox = async (
@@ -61,7 +72,10 @@ export const summariseInbox = async (
     .where(and(eq(inboxEntries.userId, caller.id), not(inboxEntries.read), stillTrue(clock.now())))
     .orderBy(desc(inboxEntries.notificationId))
     .limit(1)
-  return { unread: newest?.unread ?? 0, newestUnread: newest ? present(newest.item) : null }
+  return {
+    unread: newest?.unread ?? 0,
+    newestUnread: newest ? present(newest.item, clock.now()) : null,
+  }
 }
 
 export const markRead = async (

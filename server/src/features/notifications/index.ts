@@ -5,8 +5,14 @@ import { fanOut } from "./fan-out.ts"
 import { pushAgain } from "./follow-up.ts"
 import { clearOldNotifications } from "./inbox.ts"
 
-export { amongDonors, listeningForAlerts } from "./audience.ts"
-export { alertDonors, type Message, notify, withdrawNotifications } from "./notify.ts"
+export { listeningForAlerts } from "./audience.ts"
+export {
+  alertDonors,
+  keepNotificationsUntil,
+  type Message,
+  notify,
+  withdrawNotifications,
+} from "./notify.ts"
 
 export const notifications: Feature = {
   endpoints,

@@ -19,7 +19,7 @@ export type Message = {
   publicPath?: string
   /** A name by which `withdrawNotifications` finds it. */
   topic?: string
-  /** From then on it is neither sent nor shown. */
+  /** From then on it is not sent, and inboxes show it as outdated. */
   validUntil?: Date
 }
 
@@ -59,15 +59,22 @@ export const alertDonors = (
   message: Message,
 ): Promise<number> => write(tx, { ...message, donors, createdAt: clock.now() })
 
-/** What was said under this topic is no longer true: it stops going out, and leaves inboxes. */
-export const withdrawNotifications = async (
+/** Moves the end of whatever is still true under this topic. */
+export const keepNotificationsUntil = async (
   { clock }: BaseDeps,
   tx: Transaction,
   topic: string,
+  validUntil: Date,
 ): Promise<void> => {
-  const now = clock.now()
   await tx
     .update(notifications)
-    .set({ validUntil: now })
-    .where(and(eq(notifications.topic, topic), stillTrue(now)))
+    .set({ validUntil })
+    .where(and(eq(notifications.topic, topic), stillTrue(clock.now())))
 }
+
+/** What was said under this topic is no longer true, so what has not gone out yet is dropped. */
+export const withdrawNotifications = (
+  deps: BaseDeps,
+  tx: Transaction,
+  topic: string,
+): Promise<void> => keepNotificationsUntil(deps, tx, topic, deps.clock.now())

@@ -1,0 +1,88 @@
+import {
+  type BloodGroup,
+  bloodGroupSchema,
+  type BloodQueue,
+  donorGroupsFor,
+  type QueuedBloodRequest,
+} from "@meydan/contracts"
+import { and, count, inArray } from "drizzle-orm"
+import type { Deps } from "../../core/deps.ts"
+import { users } from "../../db/schema/accounts.ts"
+import { type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
+import type { Caller } from "../../http/endpoint.ts"
+import { listeningForAlerts } from "../notifications/index.ts"
+import { managedPresenter } from "./present.ts"
+import { likenessOf } from "./rules.ts"
+import { MOST_LISTED, ownerOf, unfinishedAt } from "./store.ts"
+
+const DUPLICATES_NAMED = 3
+
+const countDonors = async ({ db, clock }: Deps): Promise<BloodQueue["donors"]> => {
+  const counts = await db
+    .select({ bloodGroup: users.bloodGroup, count: count() })
+    .from(users)
+    .where(listeningForAlerts(clock.now()))
+    .groupBy(users.bloodGroup)
+  return bloodGroupSchema.options.map((bloodGroup) => ({
+    bloodGroup,
+    count: counts.find((row) => row.bloodGroup === bloodGroup)?.count ?? 0,
+  }))
+}
+
+/** The groups of those owners who are donors too. Nobody is alerted to their own request. */
+const groupsOfOwners = async (
+  { db, clock }: Deps,
+  requests: BloodRequestRow[],
+): Promise<Map<string | null, BloodGroup | null>> => {
+  const owners = await db
+    .select({ id: users.id, bloodGroup: users.bloodGroup })
+    .from(users)
+    .where(and(inArray(users.id, requests.flatMap(ownerOf)), listeningForAlerts(clock.now())))
+  return new Map(owners.map(({ id, bloodGroup }) => [id, bloodGroup]))
+}
+
+const duplicatesOf = (
+  request: BloodRequestRow,
+  unfinished: BloodRequestRow[],
+): QueuedBloodRequest["duplicates"] => {
+  const duplicates: QueuedBloodRequest["duplicates"] = []
+  for (const other of unfinished) {
+    const same = other === request ? undefined : likenessOf(request, other)
+    if (same) duplicates.push({ id: other.id, status: other.status, same })
+    if (duplicates.length === DUPLICATES_NAMED) break
+  }
+  return duplicates
+}
+
+export const readQueue = async (deps: Deps, staff: Caller): Promise<BloodQueue> => {
+  const unfinished = await deps.db
+    .select()
+    .from(bloodRequests)
+    .where(unfinishedAt(deps.clock.now()))
+    .orderBy(bloodRequests.deadline)
+    .limit(MOST_LISTED)
+  const pending = unfinished
+    .filter(({ status }) => status === "pending")
+    .sort((a, b) => a.pendingSince.getTime() - b.pendingSince.getTime())
+  const [present, donors, ownGroups] = await Promise.all([
+    managedPresenter(deps, staff, unfinished),
+    countDonors(deps),
+    groupsOfOwners(deps, pending),
+  ])
+
+  const donorsToTell = ({ bloodGroup, userId }: BloodRequestRow): number =>
+    donors
+      .filter((group) => donorGroupsFor(bloodGroup).includes(group.bloodGroup))
+      .map((group) => group.count - (group.bloodGroup === ownGroups.get(userId) ? 1 : 0))
+      .reduce((sum, others) => sum + others, 0)
+
+  return {
+    donors,
+    open: unfinished.filter(({ status }) => status === "open").map(present),
+    pending: pending.map((request) => ({
+      ...present(request),
+      donorsToTell: donorsToTell(request),
+      duplicates: duplicatesOf(request, unfinished),
+    })),
+  }
+}
