@@ -1,9 +1,12 @@
-import type { Point } from "@meydan/contracts"
+import { metresBetween, type Point } from "@meydan/contracts"
 import type { Feature, FeatureCollection, Geometry, Position } from "geojson"
 import type { Deps } from "../../server/src/core/deps.ts"
+import { currentTimetable } from "../../server/src/features/timetable/index.ts"
 import { sketchedTown } from "../sample/town/index.ts"
 import * as landscape from "../sample/town/landscape.ts"
 import { pointOf, type Spot } from "../sample/town/plane.ts"
+
+const SKETCH_REACH_METRES = 30_000
 
 const positionOf = ({ lat, lng }: Point): Position => [lng, lat]
 
@@ -42,6 +45,15 @@ const sketchedFeatures = (): Feature[] => {
   ]
 }
 
+/** Another town's timetable lies beyond the sketch, where its own shapes are all the roads known. */
+const importedRoads = (deps: Deps): Feature[] =>
+  currentTimetable(deps)
+    .patterns.map(({ shape }) => shape)
+    .filter(([start]) => start && metresBetween(start, pointOf([0, 0])) > SKETCH_REACH_METRES)
+    .map((shape) => line("avenue", shape))
+
 /** What the browser's map draws. Each feature has a `kind`, and a `name` that may be empty. */
-export const basemap = (_deps: Deps): Promise<FeatureCollection> =>
-  Promise.resolve({ type: "FeatureCollection", features: sketchedFeatures() })
+export const basemap = (deps: Deps): FeatureCollection => ({
+  type: "FeatureCollection",
+  features: [...sketchedFeatures(), ...importedRoads(deps)],
+})

@@ -21,7 +21,7 @@ export const panelRoutes = (deps: Deps, state: PanelState): App => {
     }),
   )
   app.get("/dev/state", (c) => c.json(state))
-  app.get("/dev/basemap", async (c) => c.json(await basemap(deps)))
+  app.get("/dev/basemap", (c) => c.json(basemap(deps)))
   app.put("/dev/bus-feed", async (c) => {
     state.busFeedCut = z.object({ cut: z.boolean() }).parse(await c.req.json()).cut
     return c.json(state)
