@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps.ts"
 import { type UserRow, users } from "../../db/schema/accounts.ts"
 import type { Caller } from "../../http/endpoint.ts"
+import { forgetDonor } from "../blood/index.ts"
 import { forgetDevice, registerDevice } from "./devices.ts"
 import { readProfile } from "./read.ts"
 
@@ -25,6 +26,7 @@ export const changeProfile = (
         .set({ ...fields, ...consentFor(fields.bloodGroup, now) })
         .where(eq(users.id, caller.id))
     }
+    if (fields.bloodGroup === null) await forgetDonor(tx, caller.id)
     if (pushToken) await registerDevice(tx, now, caller, pushToken, pushPlatform)
     if (pushToken === null) await forgetDevice(tx, caller)
     return readProfile(tx, caller)
