@@ -132,6 +132,10 @@ CREATE TABLE "stories" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "known_mailboxes" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "job_runners" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL
@@ -403,7 +407,5 @@ CREATE INDEX "request_updates_by_photo" ON "request_updates" USING btree ("photo
 CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_by_end" ON "campaigns" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "campaigns_by_shop" ON "campaigns" USING btree ("shop_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "campaigns_by_picture" ON "campaigns" USING btree ("picture_id");--> statement-breakpoint
-CREATE INDEX "shops_by_picture" ON "shops" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "vouchers_by_holder" ON "vouchers" USING btree ("user_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "vouchers_waiting" ON "vouchers" USING btree ("expires_at") WHERE "vouchers"."status" = 'issued';

@@ -1,1 +1,3 @@
+export * from "./invite.ts"
 export * from "./ledger.ts"
+export * from "./standing.ts"

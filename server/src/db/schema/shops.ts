@@ -15,25 +15,21 @@ import { instant, primaryId } from "../columns.ts"
 import { users } from "./accounts.ts"
 
 /** A merchant's business. It outlives their account, because other people's vouchers name it. */
-export const shops = pgTable(
-  "shops",
-  {
-    id: primaryId(),
-    merchantId: uuid()
-      .unique("shops_merchant_unique")
-      .references(() => users.id, { onDelete: "set null" }),
-    /** Null, like the rest of the page, until the merchant fills it in. */
-    name: text(),
-    category: text().$type<ShopCategory>(),
-    address: text(),
-    openingHours: text(),
-    lat: doublePrecision(),
-    lng: doublePrecision(),
-    pictureId: uuid(),
-    closedAt: instant(),
-  },
-  (table) => [index("shops_by_picture").on(table.pictureId)],
-)
+export const shops = pgTable("shops", {
+  id: primaryId(),
+  merchantId: uuid()
+    .unique("shops_merchant_unique")
+    .references(() => users.id, { onDelete: "set null" }),
+  /** Null, like the rest of the page, until the merchant fills it in. */
+  name: text(),
+  category: text().$type<ShopCategory>(),
+  address: text(),
+  openingHours: text(),
+  lat: doublePrecision(),
+  lng: doublePrecision(),
+  pictureId: uuid(),
+  closedAt: instant(),
+})
 export type ShopRow = typeof shops.$inferSelect
 
 /** What a campaign promises. A voucher keeps a copy, as it was when bought. */
@@ -45,7 +41,7 @@ const terms = () => ({
   pointsCost: integer().notNull(),
 })
 
-/** Kept after they end, for the shop's figures. Each shop can add only a few a day. */
+/** Kept after they end, for the shop's figures and the vouchers that name them. */
 export const campaigns = pgTable(
   "campaigns",
   {
@@ -75,7 +71,6 @@ export const campaigns = pgTable(
     index("campaigns_by_time").on(table.createdAt, table.id),
     index("campaigns_by_end").on(table.validUntil),
     index("campaigns_by_shop").on(table.shopId, table.createdAt, table.id),
-    index("campaigns_by_picture").on(table.pictureId),
   ],
 )
 export type CampaignRow = typeof campaigns.$inferSelect

@@ -1,3 +1,6 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
 
-export const invites: Feature = {}
+export { acceptInvite } from "./accept.ts"
+
+export const invites: Feature = { endpoints }

@@ -1,5 +1,5 @@
 import { DAILY_GAME_POINTS, type PointsReason } from "@meydan/contracts"
-import { and, eq, gte, inArray, lt, sql } from "drizzle-orm"
+import { and, eq, gte, inArray, lt, sql, type SQLWrapper } from "drizzle-orm"
 import type { BaseDeps } from "../../core/deps.ts"
 import { found } from "../../core/errors.ts"
 import type { Queries, Transaction } from "../../db/connect.ts"
@@ -11,15 +11,16 @@ import { extendStreak } from "./streak.ts"
 type Award = NewEntry & { reason: Exclude<PointsReason, "redeem"> }
 
 /** Makes other changes to these users' points wait. Returns those whose account still exists. */
-export const holdBalances = async (tx: Transaction, userIds: string[]): Promise<string[]> => {
-  const held = await tx
-    .select({ id: users.id })
+export const holdBalances = (
+  tx: Transaction,
+  userIds: string[] | SQLWrapper,
+): Promise<{ id: string; points: number }[]> =>
+  tx
+    .select({ id: users.id, points: users.points })
     .from(users)
     .where(inArray(users.id, userIds))
     .orderBy(users.id)
     .for("no key update")
-  return held.map(({ id }) => id)
-}
 
 export const gamePointsOnDayOf = async (
   { town }: BaseDeps,
@@ -50,7 +51,7 @@ export const awardPoints = async (
   tx: Transaction,
   award: Award,
 ): Promise<number> => {
-  const userId = found(await holdBalances(tx, [award.userId]))
+  const { id: userId } = found(await holdBalances(tx, [award.userId]))
   const now = deps.clock.now()
   const room =
     award.reason === "game"

@@ -1,6 +1,6 @@
 import type { PointsReason, Wording } from "@meydan/contracts"
-import { type SQL, sql } from "drizzle-orm"
-import type { Transaction } from "../../db/connect.ts"
+import { type SQL, sql, type WithSubquery } from "drizzle-orm"
+import type { Queries, Transaction } from "../../db/connect.ts"
 
 export type NewEntry = {
   userId: string
@@ -17,17 +17,16 @@ export type NewEntry = {
  * A cause that was already paid is skipped, and `entered` holds the rest. A balance that would go
  * negative fails the whole statement.
  */
-export const entering = (source: SQL): SQL => sql`
-  entered as (
+export const entering = (db: Queries, source: SQL): WithSubquery[] => [
+  db.$with("entered", {}).as(sql`
     insert into points_entries (user_id, amount, reason, cause, label, created_at)
     ${source}
     on conflict (user_id, reason, cause) do nothing
-    returning user_id, amount
-  ),
-  balanced as (
+    returning user_id, amount`),
+  db.$with("balanced", {}).as(sql`
     update users set points = points + entered.amount
-    from entered where users.id = entered.user_id
-  )`
+    from entered where users.id = entered.user_id`),
+]
 
 /** Returns the amount entered: 0 if the cause was already paid. */
 export const enterPoints = async (
@@ -36,8 +35,9 @@ export const enterPoints = async (
   { userId, amount, reason, cause, label }: NewEntry,
 ): Promise<number> => {
   const row = sql`values (${userId}, ${amount}, ${reason}, ${cause}, ${JSON.stringify(label)}, ${now})`
-  const { rows } = await tx.execute<{ amount: number }>(
-    sql`with ${entering(row)} select amount from entered`,
-  )
-  return rows[0]?.amount ?? 0
+  const [entered] = await tx
+    .with(...entering(tx, row))
+    .select({ amount: sql<number>`amount` })
+    .from(sql`entered`)
+  return entered?.amount ?? 0
 }
