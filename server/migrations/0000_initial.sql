@@ -319,6 +319,42 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_once_per_turn" UNIQUE("campaign_id","user_id","turn")
 );
 --> statement-breakpoint
+CREATE TABLE "quiz_attempts" (
+	"user_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"choices" integer[] NOT NULL,
+	CONSTRAINT "quiz_attempts_user_id_task_id_pk" PRIMARY KEY("user_id","task_id")
+);
+--> statement-breakpoint
+CREATE TABLE "task_completions" (
+	"user_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"points_earned" integer NOT NULL,
+	"completed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "task_completions_user_id_task_id_pk" PRIMARY KEY("user_id","task_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"description" text,
+	"description_en" text,
+	"reward" integer NOT NULL,
+	"active" boolean NOT NULL,
+	"request_kind" text,
+	"questions" jsonb NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "tasks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "trail_stops" (
+	"task_id" uuid NOT NULL,
+	"place_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "trail_stops_task_id_place_id_pk" PRIMARY KEY("task_id","place_id")
+);
+--> statement-breakpoint
 CREATE TABLE "timetable_patterns" (
 	"version" text NOT NULL,
 	"position" integer NOT NULL,
@@ -359,6 +395,12 @@ ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN K
 ALTER TABLE "shops" ADD CONSTRAINT "shops_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_stops" ADD CONSTRAINT "trail_stops_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_stops" ADD CONSTRAINT "trail_stops_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_patterns" ADD CONSTRAINT "timetable_patterns_version_timetables_version_fk" FOREIGN KEY ("version") REFERENCES "public"."timetables"("version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_by_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
@@ -408,4 +450,7 @@ CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");
 CREATE INDEX "campaigns_by_end" ON "campaigns" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "campaigns_by_shop" ON "campaigns" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "vouchers_by_holder" ON "vouchers" USING btree ("user_id","issued_at","id");--> statement-breakpoint
-CREATE INDEX "vouchers_waiting" ON "vouchers" USING btree ("expires_at") WHERE "vouchers"."status" = 'issued';
+CREATE INDEX "vouchers_waiting" ON "vouchers" USING btree ("expires_at") WHERE "vouchers"."status" = 'issued';--> statement-breakpoint
+CREATE INDEX "quiz_attempts_by_task" ON "quiz_attempts" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "task_completions_by_task" ON "task_completions" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "trail_stops_by_place" ON "trail_stops" USING btree ("place_id");

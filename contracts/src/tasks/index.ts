@@ -1,1 +1,3 @@
-export {}
+export * from "./content.ts"
+export * from "./quiz.ts"
+export * from "./task.ts"

@@ -11,6 +11,7 @@ import { AppError, found } from "../../core/errors.ts"
 import { places, visits } from "../../db/schema/places.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { awardPoints, holdBalances } from "../points/index.ts"
+import { settleTasks } from "../tasks/index.ts"
 import { tooFarToCheckIn } from "./rules.ts"
 
 /** The position is judged and then forgotten. */
@@ -43,6 +44,7 @@ export const checkIn = (
       cause: place.id,
       label: { tr: place.name, en: inLanguage("en", place.name, place.nameEn) },
     })
+    await settleTasks(deps, tx, userId)
     return { ...visit, visitedAt: visit.visitedAt.toISOString(), pointsEarned }
   })
 

@@ -6,6 +6,7 @@ import { places } from "../../db/schema/places.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { recordStaffAction } from "../audit/index.ts"
 import { attachPictures, releasePictures, replacePictures } from "../media/index.ts"
+import { shortenTrails } from "../tasks/index.ts"
 import { presentPlace } from "./present.ts"
 
 export const addPlace = (deps: Deps, staff: Caller, content: PlaceContent): Promise<Place> =>
@@ -51,6 +52,7 @@ export const revisePlace = (
 /** Its visits go with it. The points that they earned stay. */
 export const removePlace = (deps: Deps, staff: Caller, id: string): Promise<void> =>
   deps.db.transaction(async (tx) => {
+    await shortenTrails(tx, id)
     const place = found(await tx.delete(places).where(eq(places.id, id)).returning())
     await releasePictures(tx, place.photoIds)
     await recordStaffAction(deps, tx, staff, {

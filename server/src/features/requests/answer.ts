@@ -8,6 +8,7 @@ import type { Caller } from "../../http/endpoint.ts"
 import { recordStaffAction } from "../audit/index.ts"
 import { attachPictures } from "../media/index.ts"
 import { notify } from "../notifications/index.ts"
+import { settleTasks } from "../tasks/index.ts"
 import { answerMessage, answerSummary } from "./messages.ts"
 import { withTimeline } from "./read.ts"
 import { standingDetails } from "./rules.ts"
@@ -80,6 +81,7 @@ export const answerRequest = (
     })
     if (request.userId) {
       await notify(deps, tx, { to: request.userId, ...answerMessage(request, answer) })
+      if (answer.toStatus === "in_progress") await settleTasks(deps, tx, request.userId)
     }
     return withTimeline(tx, request)
   })
