@@ -1,3 +1,67 @@
+import { readFile } from "node:fs/promises"
+import { after, DAY, HOUR, shiftDay } from "@meydan/contracts"
+import { gt, inArray } from "drizzle-orm"
+import type { Deps } from "../../server/src/core/deps.ts"
+import { posts, stories } from "../../server/src/db/schema/feed.ts"
+import { publishPost, removePost } from "../../server/src/features/feed/posts/edit.ts"
+import { publishStory, removeStory } from "../../server/src/features/feed/stories/edit.ts"
+import { storePicture } from "../../server/src/features/media/index.ts"
+import type { Caller } from "../../server/src/http/endpoint.ts"
+import { EVENTS, NEWS, STORIES } from "./feed-texts.ts"
 import type { SamplePart } from "./part.ts"
 
-export const feed: SamplePart = {}
+const upload = async (deps: Deps, staff: Caller, picture: string): Promise<string> => {
+  const bytes = await readFile(new URL(`pictures/${picture}.svg`, import.meta.url))
+  return storePicture(deps, deps.db, bytes, { ownerId: staff.id, isPublic: false })
+}
+
+const earlier = (deps: Deps, hours: number): Deps => ({
+  ...deps,
+  clock: { now: () => after(deps.clock.now(), -hours * HOUR) },
+})
+
+const publishNews = async (deps: Deps, staff: Caller): Promise<void> => {
+  for (const { picture, hoursAgo, ...text } of NEWS) {
+    const imageId = await upload(deps, staff, picture)
+    await publishPost(earlier(deps, hoursAgo), staff, "news", { ...text, imageId })
+  }
+}
+
+const renewEvents = async (deps: Deps, staff: Caller): Promise<void> => {
+  const { db, clock, town } = deps
+  if ((await db.$count(posts, gt(posts.endsAt, after(clock.now(), DAY)))) > 0) return
+  const titles = EVENTS.map(({ title }) => title)
+  for (const old of await db.select().from(posts).where(inArray(posts.title, titles))) {
+    await removePost(deps, staff, old)
+  }
+  for (const { picture, hoursAgo, inDays, from, to, ...text } of EVENTS) {
+    const day = shiftDay(town.time.dayOf(clock.now()), inDays)
+    await publishPost(earlier(deps, hoursAgo), staff, "event", {
+      ...text,
+      imageId: await upload(deps, staff, picture),
+      startsAt: town.time.instantOf(day, from).toISOString(),
+      endsAt: town.time.instantOf(day, to).toISOString(),
+    })
+  }
+}
+
+const renewStories = async (deps: Deps, staff: Caller): Promise<void> => {
+  const { db, clock } = deps
+  // They are replaced ahead of time, so that the strip is never empty between two renewals.
+  if ((await db.$count(stories, gt(stories.expiresAt, after(clock.now(), 6 * HOUR)))) > 0) return
+  const captions = STORIES.map(({ caption }) => caption)
+  for (const { id } of await db.select().from(stories).where(inArray(stories.caption, captions))) {
+    await removeStory(deps, staff, id)
+  }
+  for (const { picture, hoursAgo, ...text } of STORIES) {
+    const imageId = await upload(deps, staff, picture)
+    await publishStory(earlier(deps, hoursAgo), staff, { ...text, imageId })
+  }
+}
+
+export const feed: SamplePart = {
+  seed: (deps, { staff }) => publishNews(deps, staff),
+  renew: async (deps, { staff, colleague }) => {
+    await Promise.all([renewEvents(deps, colleague), renewStories(deps, staff)])
+  },
+}

@@ -1,6 +1,7 @@
 import { useAccountSync } from "hooks/useAccountSync"
 import { useIncomingLinks } from "hooks/useIncomingLinks"
 import { useIncomingPushes } from "hooks/useIncomingPushes"
+import { useOfflineReadiness } from "hooks/useOfflineReadiness"
 import { useSignInOnExpiry } from "hooks/useSignInOnExpiry"
 
 /** Work that belongs to no one screen. It is a component so that it re-renders nothing else. */
@@ -8,6 +9,7 @@ const Background = (): null => {
   useAccountSync()
   useIncomingLinks()
   useIncomingPushes()
+  useOfflineReadiness()
   useSignInOnExpiry()
   return null
 }

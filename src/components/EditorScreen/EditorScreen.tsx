@@ -15,6 +15,8 @@ import PreviewButton, { type Preview } from "./PreviewButton"
 type Props<Input extends FieldValues, Output> = {
   title: string
   form: AppForm<Input, Output>
+  /** A picture is on its way, and saving now would lose it. */
+  uploading?: boolean
   saveLabel?: string
   onSave: (values: Output) => Promise<unknown>
   preview?: Preview<Output>
@@ -28,6 +30,7 @@ type Props<Input extends FieldValues, Output> = {
 const EditorScreen = <Input extends FieldValues, Output>({
   title,
   form,
+  uploading,
   saveLabel,
   onSave,
   preview,
@@ -38,6 +41,8 @@ const EditorScreen = <Input extends FieldValues, Output>({
   const navigation = useNavigation()
   const toast = useToast()
   const [finished, setFinished] = useState(false)
+  // The field at fault may have scrolled out of sight.
+  const invalid = Object.keys(form.formState.errors).length > 0
 
   // Leaving waits for a render, in which the guard stands down.
   useEffect(() => {
@@ -58,13 +63,14 @@ const EditorScreen = <Input extends FieldValues, Output>({
       }
       footer={
         <>
-          <FailureNotice error={form.failure} />
+          <FailureNotice error={form.failure ?? (invalid && t("editor_check_fields"))} />
           <View className="flex-row flex-wrap gap-2.5">
             {preview && <PreviewButton submit={form.submit} preview={preview} />}
             <Button
               large
               writes
               label={saveLabel ?? t("save")}
+              disabled={uploading}
               busy={form.busy || finished}
               onPress={form.submit((values) => onSave(values).then(() => finish(t("saved"))))}
               className="min-w-[8rem] flex-1"

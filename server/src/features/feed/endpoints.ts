@@ -1,6 +1,7 @@
-import { feedItemSchema, feedQuerySchema, pageSchema } from "@meydan/contracts"
+import { feedItemSchema, feedQuerySchema, pageSchema, weekTogetherSchema } from "@meydan/contracts"
 import { endpoint } from "../../http/endpoint.ts"
 import { listFeed } from "./list.ts"
+import { weekTogether } from "./together.ts"
 
 export const endpoints = [
   endpoint(
@@ -13,5 +14,15 @@ export const endpoints = [
       reply: pageSchema(feedItemSchema),
     },
     ({ deps, query }) => listFeed(deps, query),
+  ),
+  endpoint(
+    {
+      method: "get",
+      path: "/together",
+      summary: "What the town did in the last seven days",
+      access: "public",
+      reply: weekTogetherSchema,
+    },
+    ({ deps }) => weekTogether(deps),
   ),
 ]
