@@ -2,12 +2,14 @@
  * The Transit app's ETA accuracy benchmark. By the time that was really left, a bus may come
  * `early` seconds before its prediction or `late` seconds after it.
  */
-export const WINDOWS = [
+const WINDOWS = [
   { fromMinutes: 0, toMinutes: 3, early: 30, late: 90 },
   { fromMinutes: 3, toMinutes: 6, early: 60, late: 150 },
   { fromMinutes: 6, toMinutes: 10, early: 60, late: 210 },
   { fromMinutes: 10, toMinutes: 15, early: 90, late: 270 },
 ] as const
+
+export const MEASURED_SECONDS = 60 * Math.max(...WINDOWS.map(({ toMinutes }) => toMinutes))
 
 /** A count for each window. Tallies add up field by field. */
 export type AccuracyTally = { asked: number; accurate: number; errorSeconds: number }[]

@@ -1,31 +1,28 @@
 import { MINUTE, SECOND, type TownTime } from "@meydan/contracts"
 import type { Timetable } from "../timetable/index.ts"
-import { isAtEnd, metresToEnd, nextStopAt, TERMINUS_METRES } from "./following/course.ts"
-import { dueToLeave } from "./following/duty.ts"
-import { emptyTrail, follow, type Trail } from "./following/follow.ts"
+import { nextStopAt } from "./following/course.ts"
+import { emptyTrail, follow, type Progress, type Trail } from "./following/follow.ts"
 import type { Journey } from "./following/journey.ts"
 import { createRoster } from "./following/roster.ts"
-import { createForecaster } from "./forecast/forecaster.ts"
-import { freshPaces, type Paces, type Situation, situationOf } from "./forecast/situation.ts"
+import { createChecker } from "./forecast/checker.ts"
+import { lookAhead } from "./forecast/outlook.ts"
+import { predict } from "./forecast/predict.ts"
+import { type Situation, situationOf } from "./forecast/situation.ts"
 import type { Experience } from "./learning/experience.ts"
-import { freshPace } from "./learning/pace.ts"
-import type { BusReport, BusRun, FollowedBus, Tracker } from "./types.ts"
+import { freshPaces, freshTownPace, type Paces } from "./learning/pace.ts"
+import { learnFromStep } from "./learning/passes.ts"
+import { createPeriodClock } from "./learning/periods.ts"
+import { travelTimesIn } from "./learning/travel-times.ts"
+import type { BusRun, FollowedBus, Tracker } from "./types.ts"
 
-/** After a longer silence, where a bus was says nothing of where it is. */
+/** After a longer silence, or jump of its clock, where a bus was says nothing of where it is. */
 const LOST_AFTER = 20 * MINUTE
-/** How long a bus stands, with no departure to wait for, before it counts as out of service. */
-const PARKED_SECONDS = { nearTheEnd: 120, elsewhere: 1200 }
-/** The town's pace is that of its last six hours of driving, by all buses together. */
-const TOWN_PACE_SECONDS = 6 * 3600
 
 type Bus = { at: number; trail: Trail; paces: Paces; answer?: FollowedBus }
 
-const hasFinished = ({ pattern, duty, along, at }: Journey, standing: number): boolean => {
-  if (isAtEnd(pattern, along)) return true
-  if (metresToEnd(pattern, along) <= TERMINUS_METRES) return standing > PARKED_SECONDS.nearTheEnd
-  const overdue = duty ? at - dueToLeave(duty, nextStopAt(pattern, along)) : Infinity
-  return Math.min(standing, overdue) > PARKED_SECONDS.elsewhere
-}
+type Verdict = Omit<FollowedBus, "bearing">
+
+const UNMATCHED: Verdict = { state: "unmatched", run: null }
 
 const runOf = (journey: Journey, situation: Situation, secondsAhead: number[]): BusRun => {
   const { pattern, duty, along, at } = journey
@@ -48,22 +45,24 @@ export const createTracker = (
 ): Tracker => {
   const buses = new Map<string, Bus>()
   const roster = createRoster(timetable, time)
-  const forecaster = createForecaster(time, experience)
-  const townPace = freshPace(TOWN_PACE_SECONDS)
+  const checker = createChecker(experience)
+  const periodAt = createPeriodClock(time)
+  const townPace = freshTownPace()
 
-  const answer = ({ trail, paces }: Bus, report: BusReport): FollowedBus => {
-    const progress = follow(timetable, roster, trail, report)
-    const bearing = report.bearing ?? trail.motion?.heading ?? null
-    if (!progress) return { bearing, state: "unmatched", run: null }
-
-    const { journey, step } = progress
-    if (step) forecaster.review(journey, step, paces)
-    const standing = journey.at - (trail.motion?.at ?? journey.at)
-    if (hasFinished(journey, standing)) return { bearing, state: "finished", run: null }
+  const learnAndPredict = ({ journey, step, standing }: Progress, paces: Paces): Verdict => {
+    const times = travelTimesIn(experience, periodAt(journey.at))
+    if (step) learnFromStep(experience, times, { journey, step }, paces)
+    for (const { section, leftAt } of step?.passes ?? []) {
+      if (section.kind === "road") checker.checkArrival(journey, section.call + 1, leftAt)
+    }
+    if (journey.isOver) return { state: "finished", run: null }
 
     const situation = situationOf(journey, standing, paces)
-    const run = runOf(journey, situation, forecaster.predict(journey, situation))
-    return { bearing, state: situation.isWaiting ? "waiting" : "running", run }
+    const outlooks = lookAhead(experience, times, journey, situation.departsIn)
+    const said = predict(experience, situation, outlooks)
+    checker.keep(journey, { at: journey.at, situation, outlooks, said })
+    const state = situation.isWaiting ? "waiting" : "running"
+    return { state, run: runOf(journey, situation, said) }
   }
 
   return {
@@ -71,17 +70,20 @@ export const createTracker = (
       const { vehicleId, at } = report
       let bus = buses.get(vehicleId)
       if (!bus || Math.abs(at - bus.at) > LOST_AFTER) {
-        bus = { at, trail: emptyTrail(), paces: freshPaces(townPace) }
+        bus = { at, trail: emptyTrail(vehicleId), paces: freshPaces(townPace) }
         buses.set(vehicleId, bus)
       }
       if (bus.answer && at <= bus.at) return bus.answer
+
+      const progress = follow(timetable, roster, bus.trail, report)
+      const { state, run } = progress ? learnAndPredict(progress, bus.paces) : UNMATCHED
       bus.at = at
-      bus.answer = answer(bus, report)
+      bus.answer = { bearing: report.bearing ?? bus.trail.motion?.heading ?? null, state, run }
       return bus.answer
     },
     forgetBefore: (at) => {
       for (const [vehicleId, bus] of buses) if (bus.at < at) buses.delete(vehicleId)
     },
-    takeAccuracy: forecaster.takeAccuracy,
+    takeAccuracy: checker.takeAccuracy,
   }
 }

@@ -4,7 +4,7 @@ import { clamp, firstWhere } from "../numbers.ts"
 /** A bus is at a stop from this far before it until this far after. */
 export const AT_STOP_METRES = 25
 /** Buses lay over anywhere this near their first or last stop. */
-export const TERMINUS_METRES = 150
+const TERMINUS_METRES = 150
 
 /** A stretch of a pattern that is timed on its own: a stop, or the road from it to the next. */
 export type Section = {
@@ -15,6 +15,8 @@ export type Section = {
   to: number
   /** Made of stop ids, so that lines share it and it outlives an import. */
   key: string
+  /** The same for what is learned about waiting at its stop. */
+  holdingKey: string
 }
 
 const divide = ({ stops }: Pattern): Section[] =>
@@ -24,9 +26,11 @@ const divide = ({ stops }: Pattern): Section[] =>
     const link = JSON.stringify([stop.id, next.stop.id])
     const to = next.along - AT_STOP_METRES
     const leaves = Math.min(along + AT_STOP_METRES, to)
+    const from = along - AT_STOP_METRES
+    const holdingKey = `holding ${JSON.stringify(stop.id)}`
     return [
-      { kind: "stop", call, from: along - AT_STOP_METRES, to: leaves, key: `stop ${link}` },
-      { kind: "road", call, from: leaves, to, key: `road ${link}` },
+      { kind: "stop", call, from, to: leaves, key: `stop ${link}`, holdingKey },
+      { kind: "road", call, from: leaves, to, key: `road ${link}`, holdingKey },
     ]
   })
 
@@ -45,14 +49,17 @@ export const sectionsOf = (pattern: Pattern): Section[] => {
 export const shareDone = ({ from, to }: Section, along: number): number =>
   along >= to ? 1 : clamp((along - from) / (to - from), 0, 1)
 
-export const metresFromStart = ({ stops }: Pattern, along: number): number =>
+const metresFromStart = ({ stops }: Pattern, along: number): number =>
   along - (stops[0]?.along ?? 0)
 
-export const metresToEnd = ({ stops }: Pattern, along: number): number =>
+const metresToEnd = ({ stops }: Pattern, along: number): number =>
   (stops.at(-1)?.along ?? 0) - along
 
 export const isAtStart = (pattern: Pattern, along: number): boolean =>
   metresFromStart(pattern, along) <= TERMINUS_METRES
+
+export const isNearEnd = (pattern: Pattern, along: number): boolean =>
+  metresToEnd(pattern, along) <= TERMINUS_METRES
 
 export const isAtEnd = (pattern: Pattern, along: number): boolean =>
   metresToEnd(pattern, along) <= AT_STOP_METRES

@@ -1,90 +1,111 @@
 import { metresBetween, SECOND } from "@meydan/contracts"
-import type { Timetable } from "../../timetable/index.ts"
+import type { Pattern, Timetable, Trip } from "../../timetable/index.ts"
 import type { BusReport } from "../types.ts"
+import { approaching, type Sighting, type Stage } from "./approach.ts"
 import { type Candidate, nextCandidates } from "./candidates.ts"
 import { choose } from "./choose.ts"
-import { isAtStart, isPastHalfway } from "./course.ts"
-import { advance, beginJourney, continues, type Journey, type Step } from "./journey.ts"
+import { isAtStart, isNearEnd, isPastHalfway } from "./course.ts"
+import { dueToLeave } from "./duty.ts"
+import { advance, beginJourney, continues, hasEnded, type Journey, type Step } from "./journey.ts"
 import { type Motion, move } from "./motion.ts"
 import type { Roster } from "./roster.ts"
 
+/** A bus that is late for its next trip spends less than this at the terminus. */
+const TURNING_ROUND_SECONDS = 8 * 60
+
 /** All that is remembered of where one bus has been. */
 export type Trail = {
+  readonly vehicleId: string
+  /** The patterns of the line that the feed names. */
+  patterns?: readonly Pattern[]
+  /** The trips with the id that the feed names. */
+  namedTrips?: readonly Trip[]
+  stage: Stage
   motion?: Motion
   candidates: Candidate[]
   journey?: Journey
-  lineId?: string
-  tripId?: string
-  /** The bus has run the trip that the feed still names. */
-  isTripStale: boolean
+  /** When the bus last pulled in at the end of a journey. */
+  cameInAt?: number
 }
 
-/** `step` is missing at the start of a journey, and where the bus could not be timed. */
-export type Progress = { journey: Journey; step?: Step }
+export type Progress = {
+  journey: Journey
+  /** Missing at the start of a journey, and where the bus could not be timed. */
+  step?: Step
+  /** Seconds since the bus last moved. */
+  standing: number
+}
 
-export const emptyTrail = (): Trail => ({ candidates: [], isTripStale: false })
+export const emptyTrail = (vehicleId: string): Trail => ({
+  vehicleId,
+  stage: "unknown",
+  candidates: [],
+})
 
-const trustedTripId = (trail: Trail): string | undefined =>
-  trail.isTripStale ? undefined : trail.tripId
+const trustedTrips = ({ stage, namedTrips = [] }: Trail): readonly Trip[] =>
+  stage === "stale" ? [] : namedTrips
 
 /** A new line or trip in the feed outweighs whatever the bus was doing before. */
-const noteLabels = (timetable: Timetable, trail: Trail, report: BusReport): void => {
-  const trip = timetable.tripsById.get(report.tripId ?? "")?.[0]
-  const givenLine = timetable.patternsByLine.has(report.lineId ?? "") ? report.lineId : undefined
-  const lineId = givenLine ?? trip?.pattern.line.id
-  const tripId = trip?.pattern.line.id === lineId ? trip?.id : undefined
-  const isNewTrip = tripId !== undefined && tripId !== trail.tripId
-  if (isNewTrip || lineId !== trail.lineId) trail.candidates = []
-  if (isNewTrip) trail.isTripStale = false
-  trail.lineId = lineId
-  trail.tripId = tripId
+const noteLabels = (timetable: Timetable, trail: Trail, { lineId, tripId }: BusReport): void => {
+  const trips = timetable.tripsById.get(tripId ?? "")
+  const ofTrip = timetable.patternsByLine.get(trips?.[0]?.pattern.line.id ?? "")
+  const patterns = timetable.patternsByLine.get(lineId ?? "") ?? ofTrip
+  const namedTrips = trips?.some(({ pattern }) => patterns?.includes(pattern)) ? trips : undefined
+  const isNewTrip = namedTrips !== undefined && namedTrips !== trail.namedTrips
+  if (isNewTrip || patterns !== trail.patterns) trail.candidates = []
+  if (isNewTrip) trail.stage = trail.motion ? "assigned" : "unknown"
+  trail.patterns = patterns
+  trail.namedTrips = namedTrips
 }
 
-const locate = (
-  timetable: Timetable,
-  roster: Roster,
-  trail: Trail,
-  report: BusReport,
-): Candidate | undefined => {
+const sight = (roster: Roster, trail: Trail, report: BusReport): Sighting => {
   const point = { lat: report.lat, lng: report.lng }
   const at = report.at / SECOND
   const metresMoved = metresBetween(trail.motion?.point ?? point, point)
   const motion = move(trail.motion, point, at)
-  const isNews = motion !== trail.motion || trail.candidates.length === 0
   // Many feeds write 0 for a bearing that they do not know.
   const fix = { point, at, heading: report.bearing || motion.heading }
-  const patterns = timetable.patternsByLine.get(trail.lineId ?? "") ?? []
-  const candidates = nextCandidates(trail.candidates, patterns, fix, metresMoved)
+  const candidates = nextCandidates(trail.candidates, trail.patterns ?? [], fix, metresMoved)
   // A standing bus repeats one piece of evidence, which must not pile up.
-  if (isNews) trail.candidates = candidates
+  if (motion !== trail.motion || trail.candidates.length === 0) trail.candidates = candidates
   trail.motion = motion
 
-  const tripId = trustedTripId(trail)
-  const namedTrips = timetable.tripsById.get(tripId ?? "") ?? []
-  const isNamed = ({ pattern }: Candidate): boolean =>
-    namedTrips.some((trip) => trip.pattern === pattern)
-  const clues = { vehicleId: report.vehicleId, tripId, isNamed, journey: trail.journey }
-  return choose(roster, clues, candidates, fix)
+  const clues = { vehicleId: trail.vehicleId, named: trustedTrips(trail), journey: trail.journey }
+  return { fix, movedTowards: motion.heading, place: choose(roster, clues, candidates, fix) }
 }
 
-const hasTurnedRound = (journey: Journey, place: Candidate): boolean =>
-  isPastHalfway(journey.pattern, journey.along) && !isPastHalfway(place.pattern, place.along)
+const placeBeforeTrip = (roster: Roster, trail: Trail, seen: Sighting): Candidate | undefined => {
+  const trips = trustedTrips(trail)
+  const pattern = trips[0]?.pattern
+  // The runs of a frequency share an id, which then does not say when the bus is due out.
+  if (!pattern || trips.length > 1 || trail.stage === "begun") return undefined
+  const duty = roster.named(trips, { pattern, along: 0, at: seen.fix.at })?.duty
+  const place = duty && approaching(duty, trail.stage, seen)
+  if (place) trail.stage = "approaching"
+  return place
+}
 
-/** A guessed trip is open to change until the bus leaves the terminus, and then kept. */
-const assignDuty = (
-  roster: Roster,
-  vehicleId: string,
-  tripId: string | undefined,
-  journey: Journey,
-  isOpen: boolean,
-): void => {
-  const { duty, at } = journey
-  const named = tripId === undefined ? undefined : roster.named(tripId, journey)
-  if (named) journey.duty = named.duty
-  else if (isOpen || !duty || roster.isTaken(vehicleId, duty.trip, at)) {
-    journey.duty = roster.likeliest(vehicleId, journey)?.duty
+/** Whether the bus ran the trip that the feed names, and is now setting out on another. */
+const hasTurnedRound = ({ stage, journey }: Trail, place: Candidate): boolean =>
+  stage === "begun" &&
+  journey !== undefined &&
+  isPastHalfway(journey.pattern, journey.along) &&
+  !isPastHalfway(place.pattern, place.along)
+
+/** A guessed trip is open to change until the bus has left the terminus, and is then kept. */
+const assignDuty = (roster: Roster, trail: Trail, journey: Journey, isOpen: boolean): void => {
+  const { vehicleId } = trail
+  const { pattern, duty, along, at } = journey
+  const named = roster.named(trustedTrips(trail), journey)
+  if (named) {
+    journey.duty = named.duty
+    const isUnderWay = journey.isOnShape && !isAtStart(pattern, along)
+    if (isUnderWay && at >= dueToLeave(named.duty, 0)) trail.stage = "begun"
+  } else if (isOpen || !duty || roster.isTaken(vehicleId, duty.trip, journey)) {
+    const hasJustComeIn = at - (trail.cameInAt ?? -Infinity) < TURNING_ROUND_SECONDS
+    journey.duty = roster.likeliest(vehicleId, journey, hasJustComeIn)?.duty
   }
-  if (journey.duty) roster.claim(vehicleId, journey.duty.trip, at)
+  if (journey.duty) roster.claim(vehicleId, journey.duty.trip, journey)
 }
 
 /** Adds a report to a bus's trail. Returns nothing if the bus cannot be placed on its line. */
@@ -95,21 +116,20 @@ export const follow = (
   report: BusReport,
 ): Progress | undefined => {
   noteLabels(timetable, trail, report)
-  const place = locate(timetable, roster, trail, report)
+  const seen = sight(roster, trail, report)
+  const place = placeBeforeTrip(roster, trail, seen) ?? seen.place
   if (!place) return undefined
 
-  const before = trail.journey
-  if (before && continues(before, place)) {
-    const wasAtStart = isAtStart(before.pattern, before.along)
-    const step = advance(before, place)
-    assignDuty(roster, report.vehicleId, trustedTripId(trail), before, wasAtStart)
-    return { journey: before, step }
-  }
+  const ongoing = trail.journey && continues(trail.journey, place) ? trail.journey : undefined
+  if (!ongoing && hasTurnedRound(trail, place)) trail.stage = "stale"
+  const isSettingOut = !ongoing || isAtStart(ongoing.pattern, ongoing.along)
+  const step = ongoing && advance(ongoing, place)
+  const journey = ongoing ?? beginJourney(place)
+  assignDuty(roster, trail, journey, isSettingOut)
 
-  if (before?.duty && before.duty.trip.id === trail.tripId && hasTurnedRound(before, place)) {
-    trail.isTripStale = true
-  }
-  trail.journey = beginJourney(place)
-  assignDuty(roster, report.vehicleId, trustedTripId(trail), trail.journey, true)
-  return { journey: trail.journey }
+  const standing = journey.at - (trail.motion?.at ?? journey.at)
+  journey.isOver = hasEnded(journey, standing)
+  if (isNearEnd(journey.pattern, journey.along)) trail.cameInAt = trail.motion?.at
+  trail.journey = journey
+  return { journey, step, standing }
 }

@@ -16,22 +16,26 @@ type Leeway = { early: number; late: number }
 const NAMED: Leeway = { early: 3 * 3600, late: 2 * 3600 }
 const UNDER_WAY: Leeway = { early: 10 * 60, late: 25 * 60 }
 const LAYING_OVER: Leeway = { early: 60 * 60, late: 10 * 60 }
+/** A bus that has only just come in may be very late for its next trip. */
+const TURNING_ROUND: Leeway = { early: 60 * 60, late: 40 * 60 }
 /** A trip is free again once its bus has not been seen on it for this long. */
 const CLAIM_SECONDS = 150
+/** A trip that was seen this much further on, this recently, has been run already. */
+const RUN_ALREADY = { metres: 1000, seconds: 2 * 3600 }
 
-export type Position = { pattern: Pattern; along: number; at: number }
+type Position = { pattern: Pattern; along: number; at: number }
 
 /** `misfit` runs from 0, on time, to 1, at the edge of belief. */
 type Fit = { duty: Duty; misfit: number }
 
 /** Knows which bus is on which trip. */
 export type Roster = {
-  /** The run of the named trip that fits a bus here, whatever the calendar says. */
-  named: (tripId: string, position: Position) => Fit | undefined
+  /** The run of the named trips that fits a bus here, whatever the calendar says. */
+  named: (trips: readonly Trip[], position: Position) => Fit | undefined
   /** The trip of the day that fits best, among those that no other bus is on. */
-  likeliest: (vehicleId: string, position: Position) => Fit | undefined
-  claim: (vehicleId: string, trip: Trip, at: number) => void
-  isTaken: (vehicleId: string, trip: Trip, at: number) => boolean
+  likeliest: (vehicleId: string, position: Position, hasJustComeIn?: boolean) => Fit | undefined
+  claim: (vehicleId: string, trip: Trip, position: Position) => void
+  isTaken: (vehicleId: string, trip: Trip, position: Position) => boolean
 }
 
 const better = (best: Fit | undefined, duty: Duty, delay: number, leeway: Leeway): typeof best => {
@@ -40,21 +44,23 @@ const better = (best: Fit | undefined, duty: Duty, delay: number, leeway: Leeway
 }
 
 export const createRoster = (timetable: Timetable, time: TownTime): Roster => {
-  const claims = new Map<Trip, { vehicleId: string; at: number }>()
+  const claims = new Map<Trip, { vehicleId: string; along: number; at: number }>()
   const daysByHour = new LRUCache<number, ServiceDay[]>({
     max: 4,
     memoMethod: (hour) => serviceDaysBetween(timetable, time, hour * HOUR, (hour + 4) * HOUR),
   })
   const daysAround = (at: number): ServiceDay[] => daysByHour.memo(Math.floor((at * SECOND) / HOUR))
 
-  const isTaken: Roster["isTaken"] = (vehicleId, trip, at) => {
+  const isTaken: Roster["isTaken"] = (vehicleId, trip, { along, at }) => {
     const claim = claims.get(trip)
-    return claim !== undefined && claim.vehicleId !== vehicleId && at - claim.at < CLAIM_SECONDS
+    if (!claim) return false
+    if (claim.along - along > RUN_ALREADY.metres) return at - claim.at < RUN_ALREADY.seconds
+    return claim.vehicleId !== vehicleId && at - claim.at < CLAIM_SECONDS
   }
 
-  const named: Roster["named"] = (tripId, { pattern, along, at }) => {
+  const named: Roster["named"] = (trips, { pattern, along, at }) => {
     let best: Fit | undefined
-    for (const trip of timetable.tripsById.get(tripId) ?? []) {
+    for (const trip of trips) {
       if (trip.pattern !== pattern) continue
       for (const day of daysAround(at)) {
         const duty = { trip, day }
@@ -66,8 +72,10 @@ export const createRoster = (timetable: Timetable, time: TownTime): Roster => {
     return best
   }
 
-  const likeliest: Roster["likeliest"] = (vehicleId, { pattern, along, at }) => {
-    const leeway = isAtStart(pattern, along) ? LAYING_OVER : UNDER_WAY
+  const likeliest: Roster["likeliest"] = (vehicleId, position, hasJustComeIn) => {
+    const { pattern, along, at } = position
+    const atTerminus = hasJustComeIn ? TURNING_ROUND : LAYING_OVER
+    const leeway = isAtStart(pattern, along) ? atTerminus : UNDER_WAY
     let best: Fit | undefined
     for (const day of daysAround(at)) {
       const latestStart = at + leeway.early - day.startsAt / SECOND
@@ -77,7 +85,7 @@ export const createRoster = (timetable: Timetable, time: TownTime): Roster => {
         const duty = { trip, day }
         const delay = delayOf(duty, along, at)
         if (delay > leeway.late) break
-        if (!isTaken(vehicleId, trip, at)) best = better(best, duty, delay, leeway)
+        if (!isTaken(vehicleId, trip, position)) best = better(best, duty, delay, leeway)
       }
     }
     return best
@@ -87,6 +95,6 @@ export const createRoster = (timetable: Timetable, time: TownTime): Roster => {
     named,
     likeliest,
     isTaken,
-    claim: (vehicleId, trip, at) => void claims.set(trip, { vehicleId, at }),
+    claim: (vehicleId, trip, { along, at }) => void claims.set(trip, { vehicleId, along, at }),
   }
 }

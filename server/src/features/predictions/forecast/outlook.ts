@@ -6,6 +6,11 @@ import { holdingAt } from "../learning/holding.ts"
 import { plannedTimes } from "../learning/planned-times.ts"
 import type { TravelTimes } from "../learning/travel-times.ts"
 
+/** A bus that waited for its time is clear of the stop about this long after it. */
+const PULLING_OUT_SECONDS = 30
+/** A bus this early at a stop where it waits leaves on time, whatever happened on the way. */
+const AMPLE_SLACK_SECONDS = 60
+
 /** The way to one stop ahead, if the bus does as buses usually do. All times count from now. */
 export type Outlook = {
   call: number
@@ -49,11 +54,11 @@ export const lookAhead = (
       const delay = duty ? at + moving + held - dueToArrive(duty, call) : 0
       outlooks.push({ call, moving, held, exposed, jam, planned, delay })
     } else if (duty && section.call > 0) {
-      const early = dueToLeave(duty, section.call) - (at + moving + held)
+      const early = dueToLeave(duty, section.call) + PULLING_OUT_SECONDS - (at + moving + held)
       if (early <= 0) continue
-      const holding = holdingAt(experience, duty, section.call)
+      const holding = holdingAt(experience, duty, section)
       held += holding * early
-      exposed *= 1 - holding * Math.min(1, early / 60)
+      exposed *= 1 - holding * Math.min(1, early / AMPLE_SLACK_SECONDS)
     }
   }
   return outlooks

@@ -1,24 +1,19 @@
 import { AT_STOP_METRES, isAtStart, nextStopAt } from "../following/course.ts"
-import { dueToLeave } from "../following/duty.ts"
+import { delayOf, dueToLeave } from "../following/duty.ts"
 import type { Journey } from "../following/journey.ts"
-import { freshPace, type Pace, slowness } from "../learning/pace.ts"
+import { type Paces, slowness } from "../learning/pace.ts"
 
-/** A bus's own pace over three spans, and that of all the town's buses. */
-export type Paces = { now: Pace; lately: Pace; today: Pace; town: Pace }
-
-export const freshPaces = (town: Pace): Paces => ({
-  now: freshPace(40),
-  lately: freshPace(400),
-  today: freshPace(4000),
-  town,
-})
+/** Metres a second, as the crow flies, of a bus on its way to its first stop. */
+const EMPTY_BUS_SPEED = 7
 
 /** How a bus stands at the moment of a prediction. */
 export type Situation = {
-  /** It is at the terminus, and has yet to set off. */
+  /** It has yet to set off from its first stop. */
   isWaiting: boolean
-  /** Seconds until a waiting bus is due out. */
+  /** Seconds until a waiting bus is both there and due out. */
   departsIn: number
+  /** Seconds behind the timetable, if it is on a trip. A waiting bus is never ahead of it. */
+  delay?: number
   /** Seconds since it last moved. */
   standing: number
   isAtStop: boolean
@@ -30,13 +25,14 @@ export type Situation = {
 }
 
 export const situationOf = (journey: Journey, standing: number, paces: Paces): Situation => {
-  const { pattern, duty, along, at, isOnShape } = journey
+  const { pattern, duty, along, at, away, isOnShape } = journey
   const nextStop = nextStopAt(pattern, along)
   const dueIn = duty ? Math.max(0, dueToLeave(duty, 0) - at) : 0
   const isWaiting = nextStop === 0 || (isAtStart(pattern, along) && dueIn > 0)
   return {
     isWaiting,
-    departsIn: isWaiting ? dueIn : 0,
+    departsIn: isWaiting ? Math.max(dueIn, (away - AT_STOP_METRES) / EMPTY_BUS_SPEED) : 0,
+    delay: duty && (isWaiting && dueIn > 0 ? 0 : delayOf(duty, along, at)),
     standing,
     isAtStop: (pattern.stops[nextStop]?.along ?? 0) - along <= AT_STOP_METRES,
     isOnShape,

@@ -1,4 +1,5 @@
-import { type Duty, dueToArrive, dueToLeave } from "../following/duty.ts"
+import type { Section } from "../following/course.ts"
+import { type Duty, laysOver } from "../following/duty.ts"
 import { clamp } from "../numbers.ts"
 import { addToAverage, averageOr } from "./average.ts"
 import type { Experience } from "./experience.ts"
@@ -9,34 +10,35 @@ const KINDS = {
   timingPoint: { key: "holding at timing points", assumed: 0.5 },
   plain: { key: "holding at plain stops", assumed: 0 },
 }
-const LAYOVER_SECONDS = 60
 /** In early buses: how much the level above counts for, and how many are remembered. */
 const TOWN = { prior: 5, memory: 1000 }
 const STOP = { prior: 4, memory: 30 }
+/** An average this near to never or to always differs from it only by chance. */
+const CHANCE = 0.1
+/** Each lesson here is one average. */
+const LENGTH = 2
 
-const kindOf = (duty: Duty, call: number): { key: string; assumed: number } => {
-  if (dueToLeave(duty, call) - dueToArrive(duty, call) >= LAYOVER_SECONDS) return KINDS.layover
-  return duty.trip.pattern.stops[call]?.timingPoint ? KINDS.timingPoint : KINDS.plain
+const kindOf = ({ trip }: Duty, { call }: Section): { key: string; assumed: number } => {
+  if (laysOver(trip.timing, call)) return KINDS.layover
+  return trip.pattern.stops[call]?.timingPoint ? KINDS.timingPoint : KINDS.plain
 }
 
-const stopKey = ({ trip }: Duty, call: number): string =>
-  `holding ${JSON.stringify(trip.pattern.stops[call]?.stop.id)}`
-
-/** The share of its earliness that a bus waits out at this call. */
-export const holdingAt = (experience: Experience, duty: Duty, call: number): number => {
-  const { key, assumed } = kindOf(duty, call)
-  const inTown = averageOr(experience.recall(key, 2), 0, assumed, TOWN.prior)
-  return clamp(averageOr(experience.recall(stopKey(duty, call), 2), 0, inTown, STOP.prior), 0, 1)
+/** The share of its earliness that a bus waits out at a stop. */
+export const holdingAt = (experience: Experience, duty: Duty, stop: Section): number => {
+  const { key, assumed } = kindOf(duty, stop)
+  const inTown = averageOr(experience.recall(key, LENGTH), 0, assumed, TOWN.prior)
+  const here = averageOr(experience.recall(stop.holdingKey, LENGTH), 0, inTown, STOP.prior)
+  return clamp((here - CHANCE) / (1 - 2 * CHANCE), 0, 1)
 }
 
 export const learnHolding = (
   experience: Experience,
   duty: Duty,
-  call: number,
+  stop: Section,
   shareWaited: number,
 ): void => {
   // Wider than 0 to 1, so that chance on either side cancels out.
   const share = clamp(shareWaited, -0.5, 1.5)
-  addToAverage(experience.revise(kindOf(duty, call).key, 2), 0, share, TOWN.memory)
-  addToAverage(experience.revise(stopKey(duty, call), 2), 0, share, STOP.memory)
+  addToAverage(experience.revise(kindOf(duty, stop).key, LENGTH), 0, share, TOWN.memory)
+  addToAverage(experience.revise(stop.holdingKey, LENGTH), 0, share, STOP.memory)
 }

@@ -1,7 +1,19 @@
-/** Seconds taken and seconds expected lately, with the older ones fading over `span` seconds. */
-export type Pace = { readonly span: number; taken: number; expected: number }
+/** Seconds taken and seconds expected, with the older ones fading over `span` seconds of driving. */
+type Pace = { readonly span: number; taken: number; expected: number }
 
-export const freshPace = (span: number): Pace => ({ span, taken: 0, expected: 0 })
+/** A bus's own pace over three spans, and the one that all the town's buses share. */
+export type Paces = { now: Pace; lately: Pace; today: Pace; town: Pace }
+
+const paceOver = (span: number): Pace => ({ span, taken: 0, expected: 0 })
+
+export const freshTownPace = (): Pace => paceOver(20_000)
+
+export const freshPaces = (town: Pace): Paces => ({
+  now: paceOver(40),
+  lately: paceOver(400),
+  today: paceOver(4000),
+  town,
+})
 
 export const notePace = (pace: Pace, taken: number, expected: number): void => {
   const kept = Math.exp(-taken / pace.span)

@@ -1,5 +1,6 @@
 import type { Pattern, Timing } from "../../timetable/index.ts"
 import { type Section, sectionsOf } from "../following/course.ts"
+import { laysOver, pauseAt } from "../following/duty.ts"
 import type { Journey } from "../following/journey.ts"
 import { clamp } from "../numbers.ts"
 
@@ -18,7 +19,9 @@ export type PlannedTime = {
   tempo: number
 }
 
-export const HINTS = 4
+export const HINTS = 8
+/** Puts a yes-or-no hint, such as "this is a busy stop", on the scale of the others. */
+const MARK_SECONDS = 20
 
 const drivingSeconds = ({ arrivals, departures }: Timing, from: number, to: number): number => {
   let seconds = 0
@@ -44,12 +47,25 @@ const tempoOf = ({ trips }: Pattern, timing: Timing): number => {
 
 const plan = (pattern: Pattern, timing: Timing): PlannedTime[] => {
   const tempo = tempoOf(pattern, timing)
+  const marksOf = (call: number): number[] => [
+    laysOver(timing, call) ? MARK_SECONDS : 0,
+    pattern.stops[call]?.timingPoint ? MARK_SECONDS : 0,
+  ]
   return sectionsOf(pattern).map((section) => {
+    const { kind, call } = section
     const metres = section.to - section.from
-    const exact = metres * paceAround(pattern, timing, section.call, 0)
-    const smooth = metres * paceAround(pattern, timing, section.call, NEIGHBOURS)
-    const seconds = (exact + 2 * smooth) / 3
-    const hints = [seconds, exact - smooth, metres / SPEED.usual - seconds, Math.min(metres, 20)]
+    const exact = metres * paceAround(pattern, timing, call, 0)
+    const smooth = metres * paceAround(pattern, timing, call, NEIGHBOURS)
+    const boarding = kind === "stop" && !laysOver(timing, call) ? pauseAt(timing, call) : 0
+    const seconds = (exact + 2 * smooth) / 3 + boarding
+    const hints = [
+      seconds,
+      exact - smooth,
+      metres / SPEED.usual - seconds,
+      Math.min(metres, MARK_SECONDS),
+      ...marksOf(call),
+      ...marksOf(call + 1),
+    ]
     return { section, seconds, hints, tempo }
   })
 }

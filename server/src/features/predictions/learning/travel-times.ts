@@ -23,6 +23,9 @@ const TIMETABLE_BIAS: Record<Section["kind"], Regression> = {
   road: { key: "bias on roads", size: HINTS, caution: 100, memory: 50_000 },
 }
 
+/** Any longer is a breakdown or a tea break, which must not become the road's usual time. */
+export const longestOrdinary = (usualSeconds: number): number => 2 * usualSeconds + 90
+
 export type TravelTimes = {
   /** The seconds that a section usually takes in this period. */
   usual: (planned: PlannedTime) => number
@@ -53,8 +56,7 @@ export const travelTimesIn = (experience: Experience, period: number): TravelTim
   const learn: TravelTimes["learn"] = (planned, taken, at) => {
     const { section, hints, tempo } = planned
     const expected = usual(planned)
-    // A breakdown or a tea break must not become the road's usual time.
-    const seconds = Math.min(taken, 2 * expected + 60)
+    const seconds = Math.min(taken, longestOrdinary(expected))
     const earlierSurprise = surprise(planned, at)
     const lesson = experience.revise(section.key, LENGTH)
     addToAverage(lesson, ALL_DAY, seconds / tempo, ALL_DAY_PASSES.memory)
