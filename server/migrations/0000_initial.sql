@@ -102,6 +102,37 @@ CREATE TABLE "donation_offers" (
 	CONSTRAINT "donation_offers_once" UNIQUE("blood_request_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "bus_accuracy" (
+	"hour" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"checked" integer NOT NULL,
+	"tally" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bus_feed_outage" (
+	"ongoing" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"staff_told" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bus_lessons" (
+	"key" text PRIMARY KEY NOT NULL,
+	"values" double precision[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bus_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"body" text NOT NULL,
+	"body_en" text,
+	"line_ids" text[] NOT NULL,
+	"stop_ids" text[] NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "completed_steps" (
 	"name" text PRIMARY KEY NOT NULL,
 	"completed_at" timestamp (3) with time zone NOT NULL
@@ -423,6 +454,9 @@ CREATE INDEX "blood_requests_to_erase" ON "blood_requests" USING btree ("closed_
 CREATE INDEX "contact_reveals_by_user" ON "contact_reveals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "contact_reveals_by_time" ON "contact_reveals" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "donation_offers_by_donor" ON "donation_offers" USING btree ("user_id","changed_at");--> statement-breakpoint
+CREATE INDEX "bus_lessons_by_time" ON "bus_lessons" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "bus_notices_by_time" ON "bus_notices" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "bus_notices_by_last_day" ON "bus_notices" USING btree ("last_day");--> statement-breakpoint
 CREATE INDEX "posts_by_type" ON "posts" USING btree ("type","published_at","id");--> statement-breakpoint
 CREATE INDEX "posts_by_end" ON "posts" USING btree ("ends_at") WHERE "posts"."ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_by_expiry" ON "stories" USING btree ("expires_at","id");--> statement-breakpoint

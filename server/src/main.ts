@@ -1,3 +1,4 @@
+import { busFeedFor } from "./adapters/bus-feed/index.ts"
 import { gorushPush } from "./adapters/gorush-push.ts"
 import { kannelSms } from "./adapters/kannel-sms.ts"
 import { sentryReports } from "./adapters/sentry-reports.ts"
@@ -28,6 +29,7 @@ runMain(async () => {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : undefined,
     push: settings.PUSH_URL ? gorushPush(settings.PUSH_URL, settings.PUSH_IOS_TOPIC) : undefined,
+    vehicleFeed: busFeedFor(settings, { town, log, clock: systemClock }),
     db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
   })
   stopOnSignal(server.stop)

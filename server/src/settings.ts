@@ -54,6 +54,7 @@ export const productionSettingsSchema = serverSettingsSchema.extend({
   PUSH_IOS_TOPIC: z.string().optional(),
   BUS_FEED_URL: httpUrl.optional(),
   BUS_FEED_MAPPING: z.string().optional(),
+  BUS_TRIP_UPDATES_URL: httpUrl.optional(),
   ASSISTANT_URL: httpUrl.optional(),
   ASSISTANT_MODEL: z.string().optional(),
   ASSISTANT_KEY: z.string().optional(),

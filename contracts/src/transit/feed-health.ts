@@ -4,7 +4,7 @@ import { busFeedStateSchema } from "./vehicles.ts"
 
 export const TIMETABLE_WARNING_DAYS = 14
 
-const busFeedProblemSchema = z.enum(["unreachable", "unreadable", "frozen"])
+const busFeedProblemSchema = z.enum(["unreachable", "unreadable", "frozen", "empty"])
 export type BusFeedProblem = z.infer<typeof busFeedProblemSchema>
 
 /** `GET /buses/health`, for staff. */
@@ -14,7 +14,7 @@ export const busFeedHealthSchema = z.object({
   lastReadAt: instantSchema.nullable(),
   newestPositionAt: instantSchema.nullable(),
   busesSeen: z.number(),
-  /** Buses on the map that give no arrivals: off their line, finished, or on no known line. */
+  /** Buses on the map that give no arrivals: off their line, or on no known line. */
   busesUnmatched: z.number(),
   entriesDropped: z.number(),
   /** Lines that the feed names and the timetable lacks. */
@@ -28,7 +28,7 @@ export const busFeedHealthSchema = z.object({
       daysLeft: z.number().nullable(),
     })
     .nullable(),
-  /** Over the last seven days; null until a prediction has been checked. Shares are 0 to 1. */
+  /** Over the last seven days; null until a prediction has been checked. Shares are per cent. */
   accuracy: z
     .object({
       score: z.number(),

@@ -1,10 +1,12 @@
 import { z } from "zod"
-import { daySchema, instantSchema } from "../core/index.ts"
+import { type Day, daySchema, instantSchema, weekdayOf } from "../core/index.ts"
 
 export const MAX_TRANSIT_ID_LENGTH = 200
 
 /** A timetable's `route_id` or `stop_id`, or a feed's id for a bus. */
 export const transitIdSchema = z.string().min(1).max(MAX_TRANSIT_ID_LENGTH)
+
+export const transitIdParamsSchema = z.object({ id: transitIdSchema })
 
 export const directionSchema = z.literal([0, 1])
 export type Direction = z.infer<typeof directionSchema>
@@ -38,6 +40,12 @@ export type Stop = z.infer<typeof stopSchema>
 
 export const dayKindSchema = z.enum(["weekday", "saturday", "sunday"])
 export type DayKind = z.infer<typeof dayKindSchema>
+
+export const dayKindOf = (day: Day): DayKind => {
+  const weekday = weekdayOf(day)
+  if (weekday === 0) return "sunday"
+  return weekday === 6 ? "saturday" : "weekday"
+}
 
 const lineDepartureSchema = z.object({
   /** `HH:mm`. Departures after midnight come last. */

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { daySchema, idSchema, saying, typedText } from "../core/index.ts"
+import { daySchema, idSchema, optionalText, saying, typedText } from "../core/index.ts"
 import { transitIdSchema } from "./network.ts"
 
 export const BUS_NOTICE_LIMITS = { title: 80, body: 500, subjects: 100 }
@@ -10,9 +10,9 @@ const subjectsSchema = z.array(transitIdSchema).max(BUS_NOTICE_LIMITS.subjects).
 export const busNoticeDraftSchema = z
   .object({
     title: typedText(3, BUS_NOTICE_LIMITS.title),
-    titleEn: typedText(0, BUS_NOTICE_LIMITS.title).nullish(),
+    titleEn: optionalText(BUS_NOTICE_LIMITS.title),
     body: typedText(0, BUS_NOTICE_LIMITS.body).default(""),
-    bodyEn: typedText(0, BUS_NOTICE_LIMITS.body).nullish(),
+    bodyEn: optionalText(BUS_NOTICE_LIMITS.body),
     lineIds: subjectsSchema,
     stopIds: subjectsSchema,
     firstDay: daySchema,

@@ -7,11 +7,13 @@ import { LRUCache } from "lru-cache"
 import { z } from "zod"
 import { OperatorError, rootCause } from "./errors.ts"
 
+export const timeZoneSchema = z
+  .string()
+  .refine((zone) => !Number.isNaN(tzOffset(zone, new Date(0))), "is not a known time zone")
+
 const townFileSchema = z.object({
   name: z.string().min(1),
-  timeZone: z
-    .string()
-    .refine((zone) => !Number.isNaN(tzOffset(zone, new Date(0))), "is not a known time zone"),
+  timeZone: timeZoneSchema,
   centre: pointSchema,
   /** Phone numbers typed without a country code are this country's. */
   country: z.enum(getCountries(), "must be a two-letter country code").default("TR"),

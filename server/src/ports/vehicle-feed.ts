@@ -1,5 +1,3 @@
-import type { Day } from "@meydan/contracts"
-
 /** One bus, as a feed reports it. The server checks every field before using it. */
 export type VehicleReport = {
   vehicleId: string
@@ -16,10 +14,10 @@ export type VehicleReport = {
 /** A trip that will not run as timetabled. */
 export type TripChange = {
   tripId: string
-  /** Its service day. Without one, the change is to the run nearest the present. */
-  day?: Day
-  /** Seconds into the service day, which tell the runs of a frequency apart. */
-  start?: number
+  /** Its service day, `YYYYMMDD`. Without one, the change is to the run nearest the present. */
+  startDate?: string
+  /** `HH:mm:ss`, which tells the runs of a frequency apart. */
+  startTime?: string
   cancelled: boolean
   skippedStops: { stopId?: string; sequence?: number }[]
 }

@@ -1,13 +1,4 @@
-import {
-  DAY,
-  type Day,
-  type DayKind,
-  HOUR,
-  SECOND,
-  shiftDay,
-  type TownTime,
-  weekdayOf,
-} from "@meydan/contracts"
+import { DAY, type Day, HOUR, SECOND, shiftDay, type TownTime, weekdayOf } from "@meydan/contracts"
 import type { Service, Timetable } from "./model.ts"
 
 export type ServiceDay = {
@@ -49,12 +40,6 @@ export const serviceDaysBetween = (
   let day = time.dayOf(from - Math.max(DAY, timetable.latestTime * SECOND))
   for (; day <= last; day = shiftDay(day, 1)) days.push(serviceDay(timetable, time, day))
   return days
-}
-
-export const dayKindOf = (day: Day): DayKind => {
-  const weekday = weekdayOf(day)
-  if (weekday === 0) return "sunday"
-  return weekday === 6 ? "saturday" : "weekday"
 }
 
 /** The first and last days that the services cover. */

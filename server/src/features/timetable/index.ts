@@ -5,15 +5,9 @@ import { commands } from "./commands.ts"
 import { refreshTimetable } from "./store.ts"
 
 export { NO_TIMETABLE } from "./assemble.ts"
-export {
-  dayKindOf,
-  type ServiceDay,
-  serviceDay,
-  serviceDaysBetween,
-  servicesOn,
-  spanOf,
-} from "./calendar.ts"
+export { type ServiceDay, serviceDay, serviceDaysBetween, servicesOn, spanOf } from "./calendar.ts"
 export { addTo } from "./group.ts"
+export { dayIn, timeIn } from "./gtfs/cells.ts"
 export { readGtfs } from "./gtfs/read.ts"
 export * from "./model.ts"
 export { pointAlong } from "./shape.ts"

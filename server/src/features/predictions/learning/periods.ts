@@ -1,6 +1,5 @@
-import { dayKindSchema, MINUTE, SECOND, type TownTime } from "@meydan/contracts"
+import { dayKindOf, dayKindSchema, MINUTE, SECOND, type TownTime } from "@meydan/contracts"
 import { LRUCache } from "lru-cache"
-import { dayKindOf } from "../../timetable/index.ts"
 
 /** The hours at which traffic changes its character. */
 const BAND_STARTS = [0, 7, 9, 12, 14, 16, 18, 20]

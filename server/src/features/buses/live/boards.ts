@@ -1,0 +1,37 @@
+import { fold, matchesSearch, type StopBoard } from "@meydan/contracts"
+import type { Deps } from "../../../core/deps.ts"
+import type { Stop } from "../../timetable/index.ts"
+import { derived } from "../derived.ts"
+import { presentStop } from "../network/present.ts"
+import { arrivalsIn } from "./arrivals.ts"
+import { currentSnapshot, type Snapshot } from "./snapshot.ts"
+
+const ARRIVALS_ON_A_BOARD = 12
+const STOPS_FOR_A_NAME = 4
+
+const boardsIn = derived((snapshot: Snapshot) =>
+  derived((stop: Stop): StopBoard => ({
+    stop: presentStop(snapshot.timetable, stop),
+    arrivals: arrivalsIn(snapshot)(stop).slice(0, ARRIVALS_ON_A_BOARD),
+  })),
+)
+
+export const stopBoards = (deps: Deps, stopIds: string[]): StopBoard[] => {
+  const snapshot = currentSnapshot(deps)
+  return stopIds.flatMap((id) => snapshot.timetable.stops.get(id) ?? []).map(boardsIn(snapshot))
+}
+
+/** The next buses at the stops that best fit a name, such as both sides of one street. */
+export const nextBusesAt = (deps: Deps, stopName: string): StopBoard[] => {
+  const snapshot = currentSnapshot(deps)
+  const wanted = fold(stopName)
+  if (!wanted) return []
+  const fitting = [...snapshot.timetable.stops.values()].filter(({ name }) =>
+    matchesSearch(name, wanted),
+  )
+  const exact = fitting.filter(({ name }) => fold(name) === wanted)
+  return (exact.length > 0 ? exact : fitting)
+    .sort((a, b) => a.name.length - b.name.length)
+    .slice(0, STOPS_FOR_A_NAME)
+    .map(boardsIn(snapshot))
+}

@@ -1,0 +1,36 @@
+import { MINUTE, SECOND } from "@meydan/contracts"
+import type { Deps } from "../../core/deps.ts"
+import type { Stop } from "../../core/feature.ts"
+import { repeat } from "../../core/repeat.ts"
+import { startPolling } from "./intake/poller.ts"
+import { saveAccuracy } from "./learning/accuracy.ts"
+import { restoreLessons, saveLessons } from "./learning/lessons.ts"
+import { refreshNotices } from "./notices/read.ts"
+
+export const saveLearning = async (deps: Deps): Promise<void> => {
+  await saveLessons(deps)
+  await saveAccuracy(deps)
+}
+
+const followBuses = async (deps: Deps): Promise<Stop> => {
+  await restoreLessons(deps)
+  const stopPolling = await startPolling(deps)
+  const stopSaving = repeat(deps.log, "saving learned times", MINUTE, () => saveLearning(deps))
+  return async () => {
+    await Promise.all([stopPolling(), stopSaving()])
+    await saveLearning(deps).catch((err: unknown) => {
+      deps.log.warn({ err }, "saving learned times failed")
+    })
+  }
+}
+
+export const start = async (deps: Deps): Promise<Stop> => {
+  await refreshNotices(deps)
+  const stopNotices = repeat(deps.log, "loading bus notices", 3 * SECOND, () =>
+    refreshNotices(deps),
+  )
+  const stopFollowing = deps.vehicleFeed && (await followBuses(deps))
+  return async () => {
+    await Promise.all([stopNotices(), stopFollowing?.()])
+  }
+}
