@@ -163,6 +163,19 @@ CREATE TABLE "stories" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "game_rounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"game" text NOT NULL,
+	"day" date,
+	"play" jsonb NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"score" integer,
+	"points_earned" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "game_rounds_once_a_day" UNIQUE("user_id","day","game")
+);
+--> statement-breakpoint
 CREATE TABLE "known_mailboxes" (
 	"hash" text PRIMARY KEY NOT NULL
 );
@@ -412,6 +425,7 @@ ALTER TABLE "contact_reveals" ADD CONSTRAINT "contact_reveals_blood_request_id_b
 ALTER TABLE "contact_reveals" ADD CONSTRAINT "contact_reveals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "donation_offers" ADD CONSTRAINT "donation_offers_blood_request_id_blood_requests_id_fk" FOREIGN KEY ("blood_request_id") REFERENCES "public"."blood_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "donation_offers" ADD CONSTRAINT "donation_offers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_rounds" ADD CONSTRAINT "game_rounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -460,6 +474,7 @@ CREATE INDEX "bus_notices_by_last_day" ON "bus_notices" USING btree ("last_day")
 CREATE INDEX "posts_by_type" ON "posts" USING btree ("type","published_at","id");--> statement-breakpoint
 CREATE INDEX "posts_by_end" ON "posts" USING btree ("ends_at") WHERE "posts"."ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "stories_by_expiry" ON "stories" USING btree ("expires_at","id");--> statement-breakpoint
+CREATE INDEX "game_rounds_by_time" ON "game_rounds" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "media_by_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_unused" ON "media" USING btree ("created_at") WHERE "media"."uses" = 0;--> statement-breakpoint
 CREATE INDEX "inbox_entries_by_user" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint

@@ -1,1 +1,4 @@
-export {}
+export * from "./line.ts"
+export * from "./place.ts"
+export * from "./round.ts"
+export * from "./word.ts"

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs"
 import { beforeEach, describe, expect, it } from "vitest"
 import { loadStarterTasks } from "../../../server/src/features/tasks/index.ts"
 import { inParallel } from "../../support/http.ts"
+import { balanceOf } from "../../support/rewards.ts"
 import { suiteServer } from "../../support/suite.ts"
 
 const server = suiteServer()
@@ -37,7 +38,6 @@ describe("a quiz", () => {
   }
   let id
   const answer = (question, option) => user.post(`/tasks/${id}/answers`, { question, option })
-  const balance = async () => (await user.get("/me")).body.points
 
   beforeEach(async () => {
     id = (await staff.post("/tasks", content)).body.id
@@ -57,17 +57,17 @@ describe("a quiz", () => {
     await answer(0, 0)
     expect((await answer(0, 1)).body.questions[0].marking.chosen).toBe(0)
     await answer(1, 0)
-    expect(await balance()).toBe(0)
+    expect(await balanceOf(user)).toBe(0)
 
     const replies = await inParallel(5, () => answer(2, 1))
     expect(replies.map(({ body }) => body.pointsEarned)).toEqual([20, 20, 20, 20, 20])
-    expect(await balance()).toBe(20)
+    expect(await balanceOf(user)).toBe(20)
   })
 
   it("is complete even with every answer wrong", async () => {
     for (const [index, option] of [0, 1, 0].entries()) await answer(index, option)
     expect((await user.get("/tasks")).body[0].completion.pointsEarned).toBe(0)
-    expect(await balance()).toBe(0)
+    expect(await balanceOf(user)).toBe(0)
   })
 
   it("refuses a question out of turn and an option that is not there", async () => {

@@ -3,6 +3,7 @@ import { clearUnusedPictures } from "./clear-unused.ts"
 import { endpoints } from "./endpoints.ts"
 
 export { attachPictures, releasePictures, replacePictures } from "./attach.ts"
+export { readPicture } from "./read.ts"
 export { storePicture } from "./store.ts"
 export { listTownPictures } from "./town-pictures.ts"
 

@@ -28,7 +28,7 @@ export const checkIn = (
     const tooFar = tooFarToCheckIn(position, place)
     if (tooFar) throw new AppError("too_far_to_check_in", tooFar)
 
-    const userId = found(await holdBalances(tx, [caller.id]))
+    const { id: userId } = found(await holdBalances(tx, [caller.id]))
     const visit = { placeId: place.id, visitedAt: deps.clock.now() }
     const added = await tx
       .insert(visits)

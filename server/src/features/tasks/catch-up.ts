@@ -28,7 +28,8 @@ const payBatch = (deps: Deps, { taskId, afterUserId }: Batch): Promise<void> =>
       .orderBy(users.id)
       .limit(BATCH)
     const userIds = due.map(({ id }) => id)
-    await rewardDeed(deps, tx, task, await holdBalances(tx, userIds))
+    const payable = (await holdBalances(tx, userIds)).map(({ id }) => id)
+    await rewardDeed(deps, tx, task, payable)
     if (due.length === BATCH) {
       await payEarlierDeeds.enqueue(tx, { taskId, afterUserId: userIds.at(-1) })
     }

@@ -50,7 +50,7 @@ export const answerQuiz = (
   { question, option }: QuizAnswer,
 ): Promise<Quiz> =>
   deps.db.transaction(async (tx) => {
-    const userId = found(await holdBalances(tx, [caller.id]))
+    const { id: userId } = found(await holdBalances(tx, [caller.id]))
     const task = found(await tx.select().from(tasks).where(openQuiz(id)).for("key share"))
     const before = await findAttempt(tx, userId, id)
     if (question < before.choices.length) return presentQuiz(task, before)
