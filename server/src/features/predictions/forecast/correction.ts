@@ -12,7 +12,7 @@ export type Outcome = { situation: Situation; outlook: Outlook; actual: number }
 type Models = { shift: Regression; spread: Regression }
 
 const modelsFor = (state: string): Models => ({
-  shift: { key: `shift while ${state}`, size: 18, caution: 300, memory: 500_000 },
+  shift: { key: `shift while ${state}`, size: 18, caution: 2000, memory: 500_000 },
   spread: { key: `spread while ${state}`, size: 5, caution: 50, memory: 500_000 },
 })
 const RUNNING = modelsFor("running")
@@ -78,7 +78,7 @@ const learnModels = (experience: Experience, models: Models, outcomes: Outcome[]
     const scale = assumedSpread(outlook)
     const error = Math.abs(outcome - shiftOf(inputs)) / scale
     // Huber's weights: the fit follows the usual bus, and one that broke down cannot drag it.
-    shifts.push({ inputs, outcome, weight: 1 / (Math.max(1, error) * scale ** 2) })
+    shifts.push({ inputs, outcome, weight: 1 / (Math.max(0.5, error) * scale ** 2) })
     spreads.push({
       inputs: spreadInputs(situation, outlook),
       outcome: Math.min(error, 5) - 1,

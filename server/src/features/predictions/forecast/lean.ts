@@ -4,15 +4,15 @@ import { clamp } from "../numbers.ts"
 import type { Estimate } from "./correction.ts"
 
 /** How many usual errors early a prediction aims to be. */
-const SPREADS = { least: 0.3, usual: 0.9, most: 1.6 }
+const SPREADS = { least: 0.3, usual: 0.6, most: 1.2 }
 
 // Leaning adds error, so it gets a budget: the error of simply carrying each bus's delay forward.
 const BUDGET = { key: "error budget", length: 4, spent: 0, allowed: 1 }
-const BUDGET_SHARE = 0.96
+const BUDGET_SHARE = 0.97
 /** The spreads gained or lost for being a whole budget under or over. */
-const BUDGET_GAIN = 12
+const BUDGET_GAIN = 8
 /** In checked predictions: how long the books are taken to be even, and how many are remembered. */
-const CHECKS = { prior: 30_000, memory: 500_000 }
+const CHECKS = { prior: 20_000, memory: 500_000 }
 const EVEN_SECONDS = 60
 
 export const noteErrors = (experience: Experience, own: number, carriedForward: number): void => {
@@ -33,7 +33,5 @@ export const affordableLean = (experience: Experience): number => {
 const furthestLean = (seconds: number): number => 3.4 * Math.sqrt(Math.max(1, seconds))
 
 /** The seconds to tell a rider. Missing a bus is worse than waiting, so doubt makes it sooner. */
-export const leanEarly = ({ seconds, spread }: Estimate, spreads: number): number => {
-  const limit = furthestLean(seconds)
-  return seconds - limit * Math.tanh((spreads * spread) / limit)
-}
+export const leanEarly = ({ seconds, spread }: Estimate, spreads: number): number =>
+  seconds - Math.min(spreads * spread, furthestLean(seconds))

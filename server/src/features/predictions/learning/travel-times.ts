@@ -19,8 +19,8 @@ const JAM_SECONDS = 1800
 
 /** How the town's buses differ from its timetable, for sections that none has been timed on. */
 const TIMETABLE_BIAS: Record<Section["kind"], Regression> = {
-  stop: { key: "bias at stops", size: HINTS, caution: 100, memory: 50_000 },
-  road: { key: "bias on roads", size: HINTS, caution: 100, memory: 50_000 },
+  stop: { key: "bias at stops", size: HINTS, caution: 400, memory: 50_000 },
+  road: { key: "bias on roads", size: HINTS, caution: 400, memory: 50_000 },
 }
 
 /** Any longer is a breakdown or a tea break, which must not become the road's usual time. */
