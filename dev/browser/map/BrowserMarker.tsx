@@ -1,10 +1,17 @@
 import type { MapMarker } from "device/map"
 import { type Map as MapLibre, Marker } from "maplibre-gl"
-import { type ReactElement, useEffect, useState } from "react"
+import { memo, type ReactElement, useEffect, useState } from "react"
 import { createPortal } from "react-dom"
 
+/** As on a phone, a marker's picture is drawn again only when its `look` changes. */
+const Picture = memo(
+  ({ view }: Pick<MapMarker, "view" | "look">) => view,
+  (before, after) => before.look === after.look,
+)
+
 const BrowserMarker = ({ map, ...props }: MapMarker & { map: MapLibre }): ReactElement => {
-  const { point, label, view, layer = 0, glide = 0, onPress, onDragEnd } = props
+  const view = <Picture view={props.view} look={props.look} />
+  const { point, label, layer = 0, glide = 0, onPress, onDragEnd } = props
   const { lat, lng } = point
   const [marker] = useState(() =>
     new Marker({
@@ -57,4 +64,4 @@ const BrowserMarker = ({ map, ...props }: MapMarker & { map: MapLibre }): ReactE
   )
 }
 
-export default BrowserMarker
+export default memo(BrowserMarker)
