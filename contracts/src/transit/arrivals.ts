@@ -2,7 +2,7 @@ import { z } from "zod"
 import { instantSchema } from "../core/index.ts"
 import { lineBadgeSchema, stopSchema, transitIdSchema } from "./network.ts"
 
-/** `GET /stops/{id}/arrivals` lists these, soonest first, up to a day ahead. */
+/** `GET /stops/{id}/arrivals` lists these, soonest first, up to twelve hours ahead. */
 export const arrivalSchema = z.object({
   /** The same for one trip's call at one stop, from poll to poll and whether live or not. */
   id: z.string(),
