@@ -28,7 +28,9 @@ runMain(async () => {
     clock: systemClock,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : undefined,
-    push: settings.PUSH_URL ? gorushPush(settings.PUSH_URL, settings.PUSH_IOS_TOPIC) : undefined,
+    push: settings.PUSH_URL
+      ? gorushPush(settings.PUSH_URL, { iosTopic: settings.PUSH_IOS_TOPIC })
+      : undefined,
     vehicleFeed: busFeedFor(settings, { town, log, clock: systemClock }),
     db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
   })

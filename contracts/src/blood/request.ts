@@ -89,6 +89,8 @@ export const isManaged = (request: BloodRequestDetail): request is ManagedBloodR
 
 const queuedSchema = managedBloodRequestSchema.extend({
   donorsToTell: count,
+  /** False where the town's folder places the hospital. */
+  canBePinned: z.boolean(),
   duplicates: z.array(
     z.object({ id: idSchema, status: statusSchema, same: z.enum(["phone", "need"]) }),
   ),

@@ -29,8 +29,18 @@ const notificationsOf = (push: Push, iosTopic: string | undefined): object[] =>
     topic: push.platform === "ios" ? iosTopic : undefined,
   }))
 
-/** `endpoint` is gorush's `/api/push`. `iosTopic` is the app's bundle id, which Apple asks for. */
-export const gorushPush = (endpoint: string, iosTopic?: string): PushGateway => ({
+type Options = {
+  /** The app's bundle id, which Apple asks for. */
+  iosTopic?: string
+  /** Milliseconds after which a call counts as failed. */
+  patience?: number
+}
+
+/** `endpoint` is gorush's `/api/push`. */
+export const gorushPush = (
+  endpoint: string,
+  { iosTopic, patience = 10 * SECOND }: Options = {},
+): PushGateway => ({
   send: async (batch) => {
     const response = await fetch(endpoint, {
       method: "POST",
@@ -38,7 +48,7 @@ export const gorushPush = (endpoint: string, iosTopic?: string): PushGateway => 
       body: JSON.stringify({
         notifications: batch.flatMap((push) => notificationsOf(push, iosTopic)),
       }),
-      signal: AbortSignal.timeout(10 * SECOND),
+      signal: AbortSignal.timeout(patience),
     })
     if (!response.ok) {
       await response.body?.cancel()

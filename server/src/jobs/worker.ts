@@ -1,11 +1,11 @@
-import { EventEmitter } from "node:events"
-import { Logger, parseCronItems, run, type Task, type WorkerEvents } from "graphile-worker"
+import { scrub } from "@meydan/contracts"
+import { parseCronItems, type Task } from "graphile-worker"
 import type { Deps } from "../core/deps.ts"
 import { rootCause } from "../core/errors.ts"
 import type { Stop } from "../core/feature.ts"
-import { scrub } from "../core/log.ts"
 import type { JobHandler, Lane, Schedule } from "./job.ts"
 import { startRecovery } from "./recovery.ts"
+import { keepRunning } from "./runner.ts"
 
 const LANES: { lane: Lane; concurrency: number }[] = [
   { lane: "general", concurrency: 4 },
@@ -45,26 +45,20 @@ export const startWorker = async (
   }))
 
   const runnerIds = new Set<string>()
-  const runners = await Promise.all(
-    LANES.map(({ lane, concurrency }) => {
-      const events = new EventEmitter() as WorkerEvents
-      events.on("pool:create", ({ workerPool }) => runnerIds.add(workerPool.id))
-      return run({
-        pgPool: deps.db.$client,
+  const stops = await Promise.all(
+    LANES.map(({ lane, concurrency }) =>
+      keepRunning(deps, runnerIds, {
         concurrency,
-        events,
-        noHandleSignals: true,
-        logger: new Logger(() => (_level, message) => deps.log.debug(scrub(message))),
         taskList: Object.fromEntries(
           handlers.filter((job) => job.lane === lane).map((job) => [job.name, taskOf(deps, job)]),
         ),
         parsedCronItems: parseCronItems(lane === "general" ? cronItems : []),
-      })
-    }),
+      }),
+    ),
   )
   const stopRecovery = startRecovery(deps, runnerIds)
   return async () => {
-    await Promise.all(runners.map((runner) => runner.stop()))
+    await Promise.all(stops.map((stop) => stop()))
     await stopRecovery()
   }
 }

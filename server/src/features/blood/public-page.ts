@@ -11,7 +11,7 @@ const WORDS = {
   tr: {
     needed: "Kan aranıyor",
     units: "Ünite",
-    deadline: "Son zaman",
+    deadline: "Son tarih",
     verified: "Bu çağrıyı belediye doğruladı. İletişim bilgisi için uygulamayı açın.",
     openApp: "Meydan'da aç",
     over: "Artık ihtiyaç yok",

@@ -11,6 +11,7 @@ import { users } from "../../db/schema/accounts.ts"
 import { type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { listeningForAlerts } from "../notifications/index.ts"
+import { findListedHospital } from "./hospitals.ts"
 import { managedPresenter } from "./present.ts"
 import { likenessOf } from "./rules.ts"
 import { MOST_LISTED, ownerOf, unfinishedAt } from "./store.ts"
@@ -82,6 +83,7 @@ export const readQueue = async (deps: Deps, staff: Caller): Promise<BloodQueue> 
     pending: pending.map((request) => ({
       ...present(request),
       donorsToTell: donorsToTell(request),
+      canBePinned: !findListedHospital(deps, request.hospital)?.location,
       duplicates: duplicatesOf(request, unfinished),
     })),
   }

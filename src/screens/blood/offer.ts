@@ -1,0 +1,4 @@
+import type { BloodRequest } from "@meydan/contracts"
+
+export const canOffer = ({ status, mine, myOffer }: BloodRequest): boolean =>
+  status === "open" && !mine && myOffer !== "coming" && myOffer !== "donated"

@@ -1,0 +1,91 @@
+import { SECOND } from "@meydan/contracts"
+import { expect, test } from "../browser/fixtures.ts"
+import { openNeed } from "../support/blood.ts"
+
+const HOSPITAL = "Mehmet Akif Ersoy Devlet Hastanesi"
+
+test.use({ town: { sample: false } })
+
+test("acceptance check 8: Blood request verification", async ({ phone, server }) => {
+  const donor = await phone({ as: "donor", lang: "en" })
+  const requester = await phone({ as: "resident", lang: "en", open: "blood/new" })
+  for (const choice of ["0−", HOSPITAL, "6 hours"]) await requester.radio(choice).click()
+  await requester.field("Contact phone").fill("0532 123 45 67")
+  await requester.button("Send for checking").click()
+  await expect(requester.text("Awaiting check")).toBeVisible()
+
+  const staff = await phone({ as: "staff", lang: "en", open: "staff/blood" })
+  await expect(staff.text("1 donor will be told")).toBeVisible()
+  await staff.button("Verify").click()
+  await staff.button("Verify and alert").click()
+
+  await expect(donor.text("Blood is urgently needed")).toBeVisible()
+  const [request] = (await server.guest().get("/blood-requests")).body
+  expect(request).toMatchObject({ status: "open", bloodGroup: "0-" })
+  expect(server.sent.filter(({ title }) => title === "Blood is urgently needed")).toMatchObject([
+    { channel: "push", link: `blood/${request.id}` },
+  ])
+
+  await donor.text("Your blood is needed").click()
+  await donor.button("I can donate").click()
+  await donor.button("Yes, I am coming").click()
+  await donor.button("Call").click()
+  expect((await donor.handovers())[0].text).toBe("tel:+905321234567")
+
+  await expect(requester.text("Mert Demir")).toBeVisible()
+  await expect(requester.text("1 donor was told")).toBeVisible()
+  await requester.button("Mark as fulfilled").click()
+  await requester.button("Close it").click()
+  await expect(donor.text("No longer needed")).toBeVisible()
+
+  await donor.button("I donated").click()
+  await donor.radio("90 days (men)").click()
+  await donor.button("Confirm").click()
+  await expect(donor.text("15 June 2026")).toBeVisible()
+})
+
+test("a guest who can donate signs in, and goes on to the self-check", async ({
+  phone,
+  server,
+}) => {
+  await openNeed(server)
+  const guest = await phone({ lang: "en", open: "blood" })
+  await guest.button("I can donate: Deniz Hastanesi").click()
+
+  const { address } = await server.user({ address: "+905330000001" })
+  await guest.getByRole("textbox").fill("533 000 00 01")
+  await guest.getByRole("textbox").press("Enter")
+  const code = () => server.sent.find(({ to }) => to === address)?.text.match(/\d{6}/)[0]
+  await expect.poll(code).toBeTruthy()
+  await guest.field("Sign-in code").fill(code())
+  await guest.button("Sign in").click()
+
+  await guest.button("Yes, I am coming").click()
+  await expect(guest.text("0532 123 45 67")).toBeVisible()
+})
+
+test.describe("in a town without push", () => {
+  test.use({ town: { sample: false, ports: { push: undefined } } })
+
+  test("a new donor's open app learns of a request by itself", async ({ phone, server }) => {
+    const prepare = (page) => page.clock.install()
+    const page = await phone({ as: "resident", lang: "en", open: "donor", prepare })
+    await page.radio("A+").click()
+    await expect(page.button("Save")).toBeDisabled()
+    await page.getByRole("checkbox").click()
+    await page.getByRole("switch").click()
+    await page.button("Save").click()
+    await expect(page.text("Consent given on 17 March 2026")).toBeVisible()
+    await page.button("Back").click()
+
+    await openNeed(server, { bloodGroup: "AB+" })
+    await server.jobsDone()
+    await page.clock.fastForward(31 * SECOND)
+    await page.button("Notifications, 1 unread").click()
+    await page.getByRole("button", { name: /Blood is urgently needed.*New/s }).click()
+    await expect(page.button("I can donate")).toBeVisible()
+    await page.openLink("home")
+    await expect(page.button("Notifications")).toBeVisible()
+    await expect(page.text("Your blood is needed")).toBeVisible()
+  })
+})
