@@ -492,7 +492,7 @@ CREATE INDEX "civic_requests_open_by_place" ON "civic_requests" USING btree ("ca
 CREATE INDEX "civic_requests_disputed" ON "civic_requests" USING btree ("created_at","id") WHERE not "civic_requests"."fixed";--> statement-breakpoint
 CREATE INDEX "civic_requests_by_resolution" ON "civic_requests" USING btree ("resolved_at");--> statement-breakpoint
 CREATE INDEX "civic_requests_by_category_resolution" ON "civic_requests" USING btree ("category","resolved_at");--> statement-breakpoint
-CREATE INDEX "civic_requests_by_text" ON "civic_requests" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "civic_requests_by_text" ON "civic_requests" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "request_updates_by_staff" ON "request_updates" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "request_updates_by_photo" ON "request_updates" USING btree ("photo_id") WHERE "request_updates"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "campaigns_by_time" ON "campaigns" USING btree ("created_at","id");--> statement-breakpoint

@@ -26,9 +26,10 @@ export const NEXT_REQUEST_STATUSES: Record<RequestStatus, readonly RequestStatus
   rejected: [],
 }
 
-export const OPEN_REQUEST_STATUSES = requestStatusSchema.options.filter(
-  (status) => NEXT_REQUEST_STATUSES[status].length > 0,
-)
+export const isOpenStatus = (status: RequestStatus): boolean =>
+  NEXT_REQUEST_STATUSES[status].length > 0
+
+export const OPEN_REQUEST_STATUSES = requestStatusSchema.options.filter(isOpenStatus)
 
 type Standing = { status: RequestStatus; fixed: boolean | null }
 

@@ -1,11 +1,8 @@
 import type { MediaSize } from "@meydan/contracts"
-import { Image } from "expo-image"
-import { useDevice } from "hooks/useServices"
-import { type FC, type ReactElement, useState } from "react"
-import { StyleSheet, View } from "react-native"
+import type { FC, ReactElement } from "react"
+import { View } from "react-native"
 import type { SvgProps } from "react-native-svg"
-import { mediaUrl } from "utils/mediaUrl"
-import GuardedImage from "./GuardedImage"
+import ServerImage from "./ServerImage"
 
 type Props = {
   mediaId: string | null | undefined
@@ -23,28 +20,14 @@ const Picture = ({
   guarded = false,
   fallback: Drawing,
 }: Props): ReactElement => {
-  const { apiUrl } = useDevice()
-  const [failedId, setFailedId] = useState<string>()
   const drawing = <Drawing width="100%" height="100%" preserveAspectRatio="xMidYMid slice" />
-
-  const content = (): ReactElement => {
-    if (!mediaId || mediaId === failedId) return drawing
-    if (guarded) return <GuardedImage id={mediaId} size={size} failed={drawing} />
-    return (
-      <Image
-        source={mediaUrl(apiUrl, mediaId, size)}
-        accessibilityLabel=""
-        recyclingKey={mediaId}
-        transition={300}
-        onError={() => setFailedId(mediaId)}
-        style={StyleSheet.absoluteFill}
-      />
-    )
-  }
-
   return (
     <View aria-hidden className="h-full w-full overflow-hidden bg-bone">
-      {content()}
+      {mediaId ? (
+        <ServerImage id={mediaId} size={size} guarded={guarded} failed={drawing} />
+      ) : (
+        drawing
+      )}
     </View>
   )
 }

@@ -33,6 +33,7 @@ const PictureField = ({
 
   useEffect(() => {
     onBusyChange?.(busy)
+    return () => onBusyChange?.(false)
   }, [busy, onBusyChange])
 
   return (

@@ -68,7 +68,9 @@ export const civicRequests = pgTable(
       .where(sql`not ${table.fixed}`),
     index("civic_requests_by_resolution").on(table.resolvedAt),
     index("civic_requests_by_category_resolution").on(table.category, table.resolvedAt),
-    index("civic_requests_by_text").using("gin", table.searchText.op("gin_trgm_ops")),
+    index("civic_requests_by_text")
+      .using("gin", table.searchText.op("gin_trgm_ops"))
+      .with({ fastupdate: false }),
   ],
 )
 export type RequestRow = typeof civicRequests.$inferSelect

@@ -18,12 +18,12 @@ const findRequest = async (tx: Transaction, id: string): Promise<RequestRow> =>
 
 /** Tells whoever lost a race what has happened since the revision that they read. */
 const overtaken = async (tx: Transaction, id: string, revision: number): Promise<AppError> => {
-  const { status } = await findRequest(tx, id)
+  const request = await findRequest(tx, id)
   const since = and(eq(requestUpdates.requestId, id), gt(requestUpdates.revision, revision))
   const answered = (await tx.$count(requestUpdates, since)) > 0
   return new AppError(
     answered ? "request_answered_meanwhile" : "request_edited_meanwhile",
-    standingDetails(status),
+    standingDetails(request),
   )
 }
 
@@ -36,7 +36,7 @@ const advance = async (
 ): Promise<RequestRow> => {
   if (seen !== revision) throw await overtaken(tx, id, seen)
   if (toStatus && !NEXT_REQUEST_STATUSES[status].includes(toStatus)) {
-    throw new AppError("request_move_refused", standingDetails(status))
+    throw new AppError("request_move_refused", standingDetails({ status, revision }))
   }
   const [advanced] = await tx
     .update(civicRequests)

@@ -14,7 +14,7 @@ import { searchTextOf, standingDetails } from "./rules.ts"
 const holdEditable = async (tx: Transaction, caller: Caller, id: string): Promise<RequestRow> => {
   const request = await holdOwnRequest(tx, caller, id)
   if (isRequestEditable(request)) return request
-  throw new AppError("request_locked", standingDetails(request.status))
+  throw new AppError("request_locked", standingDetails(request))
 }
 
 export const editRequest = (

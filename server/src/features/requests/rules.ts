@@ -8,9 +8,12 @@ import {
 export const searchTextOf = (request: { title: string; description: string }): string =>
   fold(`${request.title} ${request.description}`)
 
-/** What a refusal needs in order to name the request's present status, in either language. */
-export const standingDetails = (status: RequestStatus): ErrorDetails => ({
+type Standing = { status: RequestStatus; revision: number }
+
+/** A refusal says where the request now stands, and can name its status in either language. */
+export const standingDetails = ({ status, revision }: Standing): ErrorDetails => ({
   status,
+  revision,
   statusTr: REQUEST_STATUS_NAMES[status].tr,
   statusEn: REQUEST_STATUS_NAMES[status].en,
 })
