@@ -1,24 +1,13 @@
-import { readFile } from "node:fs/promises"
 import { after, DAY, HOUR, shiftDay } from "@meydan/contracts"
 import { gt, inArray } from "drizzle-orm"
 import type { Deps } from "../../server/src/core/deps.ts"
 import { posts, stories } from "../../server/src/db/schema/feed.ts"
 import { publishPost, removePost } from "../../server/src/features/feed/posts/edit.ts"
 import { publishStory, removeStory } from "../../server/src/features/feed/stories/edit.ts"
-import { storePicture } from "../../server/src/features/media/index.ts"
 import type { Caller } from "../../server/src/http/endpoint.ts"
 import { EVENTS, NEWS, STORIES } from "./feed-texts.ts"
 import type { SamplePart } from "./part.ts"
-
-const upload = async (deps: Deps, staff: Caller, picture: string): Promise<string> => {
-  const bytes = await readFile(new URL(`pictures/${picture}.svg`, import.meta.url))
-  return storePicture(deps, deps.db, bytes, { ownerId: staff.id, isPublic: false })
-}
-
-const earlier = (deps: Deps, hours: number): Deps => ({
-  ...deps,
-  clock: { now: () => after(deps.clock.now(), -hours * HOUR) },
-})
+import { earlier, upload } from "./tools.ts"
 
 const publishNews = async (deps: Deps, staff: Caller): Promise<void> => {
   for (const { picture, hoursAgo, ...text } of NEWS) {

@@ -4,6 +4,7 @@ import { useEffect, useState } from "react"
 import { api } from "services/api/base"
 import { feedApi } from "services/api/feed"
 import { placesApi } from "services/api/places"
+import { shopsApi } from "services/api/shops"
 import { serverNow } from "services/serverClock"
 import type { Thunk } from "store"
 import { mediaUrl } from "utils/mediaUrl"
@@ -33,6 +34,11 @@ const ready =
 
 /** What must open with no connection. Each query must be `keptOffline`. */
 const KEPT_READY: Readiness[] = [
+  () => async (dispatch, getState) => {
+    if (getState().session.user)
+      await dispatch(shopsApi.endpoints.wallet.initiate(undefined, IF_STALE))
+    return []
+  },
   ready(
     () => placesApi.endpoints.places.initiate(undefined, IF_STALE),
     (places) => places.flatMap(({ photoIds }) => photoIds),

@@ -1,10 +1,13 @@
 import { z } from "zod"
-import { epochOf, idSchema, type Instant, instantSchema, saying } from "../core/index.ts"
+import { epochOf, HOUR, idSchema, type Instant, instantSchema, saying } from "../core/index.ts"
 import { termsSchema } from "./campaign.ts"
 import { shopSchema } from "./shop.ts"
 
 export const VOUCHER_CODE_LENGTH = 8
 export const VOUCHER_HOURS = 48
+
+/** How long before a voucher expires its holder is warned. */
+export const VOUCHER_LAST_CALL = 6 * HOUR
 
 const voucherStatusSchema = z.enum(["issued", "redeemed", "expired", "refunded"])
 export type VoucherStatus = z.infer<typeof voucherStatusSchema>

@@ -3,7 +3,7 @@ import { api, keptOffline } from "./base"
 import { saving } from "./saving"
 
 export const placesApi = api
-  .enhanceEndpoints({ addTagTypes: ["Places", "Visits", "Me", "Points"] })
+  .enhanceEndpoints({ addTagTypes: ["Places", "Visits", "Me"] })
   .injectEndpoints({
     endpoints: (build) => ({
       places: build.query<Place[], void>({
@@ -36,7 +36,7 @@ export const placesApi = api
         }),
         // Any other failure may hide a visit that was counted, such as one whose reply was lost.
         invalidatesTags: (_result, error) =>
-          error?.code === "too_far_to_check_in" ? [] : ["Visits", "Me", "Points"],
+          error?.code === "too_far_to_check_in" ? [] : ["Visits", "Me"],
       }),
     }),
   })

@@ -32,7 +32,7 @@ const payInviter = async (deps: Deps, tx: Transaction, inviterId: string): Promi
     amount: INVITE_POINTS,
     reason: "invite",
     cause: `friend:${number}`,
-    label: { tr: "Davet: bir arkadaşınız katıldı", en: "Invite: a friend joined" },
+    label: { tr: "Arkadaşınız katıldı", en: "A friend joined" },
   })
   await notify(deps, tx, {
     to: inviterId,
@@ -74,7 +74,7 @@ export const acceptInvite = async (
     amount: INVITE_POINTS,
     reason: "invite",
     cause: JOINED_BY_INVITE,
-    label: { tr: "Davet: hoş geldiniz", en: "Invite: welcome" },
+    label: { tr: "Hoş geldiniz", en: "Welcome" },
   })
   return found(
     await tx.update(users).set({ invitedBy: inviter.id }).where(eq(users.id, user.id)).returning(),

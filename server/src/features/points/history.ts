@@ -4,6 +4,7 @@ import type { Deps } from "../../core/deps.ts"
 import { newestFirst } from "../../db/paging.ts"
 import { pointsEntries } from "../../db/schema/points.ts"
 import type { Caller } from "../../http/endpoint.ts"
+import { entryInWords } from "./rules.ts"
 
 export const listEntries = async (
   { db }: Deps,
@@ -25,7 +26,7 @@ export const listEntries = async (
       amount: entry.amount,
       reason: entry.reason,
       refId: entry.cause,
-      label: entry.label,
+      label: entryInWords(entry),
       createdAt: entry.createdAt.toISOString(),
     }),
   )

@@ -8,6 +8,7 @@ export type NewEntry = {
   reason: PointsReason
   /** What it is for, such as a place's id. A user has one entry for each reason and cause. */
   cause: string
+  /** The name of what it is for. The history puts the reason in front. */
   label: Wording
 }
 

@@ -3,9 +3,27 @@ import {
   type Day,
   type Level,
   levelSchema,
+  type PointsReason,
   shiftDay,
   type Standing,
+  type Wording,
 } from "@meydan/contracts"
+
+const HEADINGS: Record<PointsReason | "refund", Wording> = {
+  invite: { tr: "Davet", en: "Invite" },
+  task: { tr: "Görev", en: "Task" },
+  game: { tr: "Oyun", en: "Game" },
+  checkin: { tr: "Ziyaret", en: "Visit" },
+  redeem: { tr: "Kupon", en: "Voucher" },
+  refund: { tr: "İade", en: "Refund" },
+}
+
+type Entry = { reason: PointsReason; amount: number; label: Wording }
+
+export const entryInWords = ({ reason, amount, label }: Entry): Wording => {
+  const heading = HEADINGS[reason === "redeem" && amount > 0 ? "refund" : reason]
+  return { tr: `${heading.tr}: ${label.tr}`, en: `${heading.en}: ${label.en}` }
+}
 
 /** The lifetime earnings at which each level starts. */
 const LEVEL_STARTS: Record<Level, number> = {

@@ -17,7 +17,7 @@ const refund = async (deps: BaseDeps, tx: Transaction, voucher: VoucherRow): Pro
     amount: pointsCost,
     reason: "redeem",
     cause: `refund:${id}`,
-    label: { tr: `İade: ${title}`, en: `Refund: ${titleEn}` },
+    label: { tr: title, en: titleEn },
   })
   await notify(deps, tx, {
     to: userId,

@@ -52,7 +52,7 @@ const issueVoucher = sql`
 
 const charge = sql`
   select user_id, -points_cost, 'redeem', id::text,
-    jsonb_build_object('tr', 'Kupon: ' || title, 'en', 'Voucher: ' || coalesce(title_en, title)),
+    jsonb_build_object('tr', title, 'en', coalesce(title_en, title)),
     issued_at
   from issued`
 

@@ -1,11 +1,10 @@
-import { after, HOUR } from "@meydan/contracts"
+import { after, VOUCHER_LAST_CALL } from "@meydan/contracts"
 import { and, inArray, lte, not } from "drizzle-orm"
 import type { Deps } from "../../../core/deps.ts"
 import { vouchers } from "../../../db/schema/shops.ts"
 import { notify } from "../../notifications/index.ts"
 import { usable } from "../conditions.ts"
 
-const NOTICE = 6 * HOUR
 const BATCH = 100
 
 const remindBatch = (deps: Deps): Promise<number> =>
@@ -14,7 +13,13 @@ const remindBatch = (deps: Deps): Promise<number> =>
     const due = tx
       .select({ id: vouchers.id })
       .from(vouchers)
-      .where(and(usable(now), lte(vouchers.expiresAt, after(now, NOTICE)), not(vouchers.reminded)))
+      .where(
+        and(
+          usable(now),
+          lte(vouchers.expiresAt, after(now, VOUCHER_LAST_CALL)),
+          not(vouchers.reminded),
+        ),
+      )
       .limit(BATCH)
       .for("no key update", { skipLocked: true })
     const reminded = await tx
