@@ -3,6 +3,7 @@ import { useIncomingLinks } from "hooks/useIncomingLinks"
 import { useIncomingPushes } from "hooks/useIncomingPushes"
 import { useOfflineReadiness } from "hooks/useOfflineReadiness"
 import { useSignInOnExpiry } from "hooks/useSignInOnExpiry"
+import { useInboxWatch } from "screens/inbox/useInboxWatch"
 
 /** Work that belongs to no one screen. It is a component so that it re-renders nothing else. */
 const Background = (): null => {
@@ -10,6 +11,7 @@ const Background = (): null => {
   useIncomingLinks()
   useIncomingPushes()
   useOfflineReadiness()
+  useInboxWatch()
   useSignInOnExpiry()
   return null
 }

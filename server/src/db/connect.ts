@@ -16,6 +16,19 @@ export const withoutPassword = (address: string): string =>
 // A broken connection fails its query, if it has one, and the pool replaces it.
 const leaveToThePool = (): void => {}
 
+const NAMING = { casing: "snake_case" } as const
+
+/** Drizzle's own never returns a connection that dies at BEGIN, so each outage would shrink the pool. */
+const transactionsOn = (pool: pg.Pool): Database["transaction"] => {
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>()
+  return async (work, config) => {
+    const client = await pool.connect()
+    const handle = handles.get(client) ?? drizzle(client, NAMING)
+    handles.set(client, handle)
+    return handle.transaction(work, config).finally(() => client.release())
+  }
+}
+
 /** Connects, and brings the database up to date. */
 export const openDatabase = async (address: string, poolSize = 10): Promise<Database> => {
   const pool = new pg.Pool({
@@ -32,5 +45,5 @@ export const openDatabase = async (address: string, poolSize = 10): Promise<Data
       `Cannot use the database at ${withoutPassword(address)} (DATABASE_URL): ${rootCause(error).message}`,
     )
   }
-  return drizzle(pool, { casing: "snake_case" })
+  return Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) })
 }
