@@ -1,14 +1,17 @@
 import ConfirmDialog from "components/ConfirmDialog/ConfirmDialog"
 import MenuRow from "components/MenuRow/MenuRow"
-import { useAppDispatch } from "hooks/useStore"
+import Notice from "components/Notice/Notice"
+import { useAppDispatch, useAppSelector } from "hooks/useStore"
 import LogOut from "lucide-react-native/icons/log-out"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { selectOwnDrafts } from "store/drafts/selectors"
 import { signedOut } from "store/session/slice"
 
 const SignOutRow = (): ReactElement => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const hasDrafts = useAppSelector((state) => selectOwnDrafts(state).length > 0)
   const [asking, setAsking] = useState(false)
 
   return (
@@ -22,7 +25,9 @@ const SignOutRow = (): ReactElement => {
         text={t("sign_out_hint")}
         confirmLabel={t("sign_out")}
         onConfirm={() => dispatch(signedOut())}
-      />
+      >
+        {hasDrafts && <Notice tone="warning" text={t("sign_out_drafts")} />}
+      </ConfirmDialog>
     </>
   )
 }
