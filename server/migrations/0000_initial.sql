@@ -220,6 +220,27 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pharmacies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"import_key" text,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"address" text,
+	"lat" double precision,
+	"lng" double precision,
+	"edited_by_staff" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "pharmacies_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "pharmacy_duties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pharmacy_id" uuid NOT NULL,
+	"duty_start" timestamp (3) with time zone NOT NULL,
+	"duty_end" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pharmacy_duties_period" CHECK ("pharmacy_duties"."duty_start" < "pharmacy_duties"."duty_end")
+);
+--> statement-breakpoint
 CREATE TABLE "places" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"key" text,
@@ -262,6 +283,16 @@ CREATE TABLE "streaks" (
 	"days" integer NOT NULL,
 	"longest" integer NOT NULL,
 	"last_day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "prayer_days" (
+	"date" date PRIMARY KEY NOT NULL,
+	"imsak" text NOT NULL,
+	"gunes" text NOT NULL,
+	"ogle" text NOT NULL,
+	"ikindi" text NOT NULL,
+	"aksam" text NOT NULL,
+	"yatsi" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "quotas" (
@@ -429,6 +460,7 @@ ALTER TABLE "game_rounds" ADD CONSTRAINT "game_rounds_user_id_users_id_fk" FOREI
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pharmacy_duties" ADD CONSTRAINT "pharmacy_duties_pharmacy_id_pharmacies_id_fk" FOREIGN KEY ("pharmacy_id") REFERENCES "public"."pharmacies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -480,6 +512,8 @@ CREATE INDEX "media_unused" ON "media" USING btree ("created_at") WHERE "media".
 CREATE INDEX "inbox_entries_by_user" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_by_topic" ON "notifications" USING btree ("topic") WHERE "notifications"."topic" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "pharmacy_duties_by_pharmacy" ON "pharmacy_duties" USING btree ("pharmacy_id","duty_start");--> statement-breakpoint
+CREATE INDEX "pharmacy_duties_by_end" ON "pharmacy_duties" USING btree ("duty_end","duty_start");--> statement-breakpoint
 CREATE INDEX "visits_by_place" ON "visits" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "visits_by_time" ON "visits" USING btree ("visited_at");--> statement-breakpoint
 CREATE INDEX "points_entries_by_user" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,3 +1,6 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
 
-export const pharmacies: Feature = {}
+export { getDutiesAt } from "./read.ts"
+
+export const pharmacies: Feature = { endpoints }

@@ -1,3 +1,6 @@
 import type { Feature } from "../../core/feature.ts"
+import { endpoints } from "./endpoints.ts"
 
-export const prayer: Feature = {}
+export { getPrayerDay } from "./read.ts"
+
+export const prayer: Feature = { endpoints }
