@@ -8,10 +8,10 @@ import { Hono } from "hono"
 import { scratchDatabase } from "../../dev/database.ts"
 import { projectRoot, runPreview } from "../../dev/expo.ts"
 import { serveLocally } from "../../dev/local-http.ts"
-import { keepSampleCurrent } from "../../dev/sample/index.ts"
 import { startDevServer } from "../../dev/server/start.ts"
 import { testClock } from "../support/clock.ts"
 import requireDatabase from "../support/require-database.ts"
+import { seedSample } from "../support/sample.ts"
 import { TEST_TIME } from "../support/server.ts"
 
 const bundleApp = async () => {
@@ -31,8 +31,7 @@ const seedTemplate = async ({ databaseUrl, mediaDir }) => {
     schedules: [],
   })
   try {
-    const stopRenewing = await keepSampleCurrent(server.deps)
-    await stopRenewing()
+    await seedSample(server)
   } finally {
     await server.stop()
   }

@@ -2,8 +2,6 @@ import { scrub } from "@meydan/contracts"
 import { type Logger, pino } from "pino"
 import { rootCause } from "./errors.ts"
 
-export { scrub }
-
 export type Log = Logger
 
 /** An error as it may leave the process: its kind, its place, and a message with no values in it. */
