@@ -1,5 +1,5 @@
 import { type ErrorCode, SECOND } from "@meydan/contracts"
-import { eq, sql } from "drizzle-orm"
+import { eq, like, sql } from "drizzle-orm"
 import type { Queries } from "../db/connect.ts"
 import { quotas } from "../db/schema/quotas.ts"
 import { AppError, found } from "./errors.ts"
@@ -60,4 +60,9 @@ export const refundQuota = async (db: Queries, key: string, amount = 1): Promise
     .update(quotas)
     .set({ used: sql`greatest(0, ${quotas.used} - ${amount})` })
     .where(eq(quotas.key, key))
+}
+
+/** Deletes every quota whose key contains `userId`. */
+export const deleteUserQuotas = async (db: Queries, userId: string): Promise<void> => {
+  await db.delete(quotas).where(like(quotas.key, `%${userId}%`))
 }

@@ -1,15 +1,16 @@
 import { eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps.ts"
+import { deleteUserQuotas } from "../../core/quota.ts"
 import { users } from "../../db/schema/accounts.ts"
 import type { Caller } from "../../http/endpoint.ts"
-import { forgetUser as closeBloodBusiness } from "../blood/index.ts"
+import { forgetUser as closeBloodRequests } from "../blood/index.ts"
 import { closeMerchant } from "../shops/index.ts"
 
-/** What must happen before the row goes. Foreign keys then delete or anonymise everything else. */
-const FAREWELLS = [closeBloodBusiness, closeMerchant]
-
+/** Foreign keys delete or anonymise the user's rows in every table that is not handled here. */
 export const removeAccount = (deps: Deps, caller: Caller): Promise<void> =>
   deps.db.transaction(async (tx) => {
-    for (const farewell of FAREWELLS) await farewell(deps, tx, caller.id)
+    await closeBloodRequests(deps, tx, caller.id)
+    await closeMerchant(deps, tx, caller.id)
+    await deleteUserQuotas(tx, caller.id)
     await tx.delete(users).where(eq(users.id, caller.id))
   })
