@@ -4,10 +4,16 @@ import type { Deps } from "../../server/src/core/deps.ts"
 import { posts, stories } from "../../server/src/db/schema/feed.ts"
 import { publishPost, removePost } from "../../server/src/features/feed/posts/edit.ts"
 import { publishStory, removeStory } from "../../server/src/features/feed/stories/edit.ts"
+import { readPicture } from "../../server/src/features/media/read.ts"
+import { checkIn } from "../../server/src/features/places/check-in.ts"
+import { searchPlaces } from "../../server/src/features/places/index.ts"
 import type { Caller } from "../../server/src/http/endpoint.ts"
 import { EVENTS, NEWS, STORIES } from "./feed-texts.ts"
 import type { SamplePart } from "./part.ts"
+import { samplePerson } from "./people.ts"
 import { earlier, upload } from "./tools.ts"
+
+const SAMPLE_VISIT_COUNT = 9
 
 const publishNews = async (deps: Deps, staff: Caller): Promise<void> => {
   for (const { picture, hoursAgo, ...text } of NEWS) {
@@ -48,8 +54,25 @@ const renewStories = async (deps: Deps, staff: Caller): Promise<void> => {
   }
 }
 
+/** Creates check-ins, so that the weekly summary on Home is not empty. */
+const seedVisits = async (deps: Deps): Promise<void> => {
+  const visitor = await samplePerson(deps, "visitor", { displayName: "Selin Aydın" })
+  const places = await searchPlaces(deps)
+  for (const place of places.slice(0, SAMPLE_VISIT_COUNT)) {
+    await checkIn(deps, visitor, place.id, place)
+  }
+}
+
+/** Renders the guide's thumbnails in advance, so that the first page load does not wait. */
+const warmThumbnailCache = async (deps: Deps, staff: Caller): Promise<void> => {
+  const photoIds = (await searchPlaces(deps)).flatMap((place) => place.photoIds)
+  await Promise.all(photoIds.map((id) => readPicture(deps, staff, id, "thumbnail")))
+}
+
 export const feed: SamplePart = {
-  seed: (deps, { staff }) => publishNews(deps, staff),
+  seed: async (deps, { staff }) => {
+    await Promise.all([publishNews(deps, staff), seedVisits(deps), warmThumbnailCache(deps, staff)])
+  },
   renew: async (deps, { staff, colleague }) => {
     await Promise.all([renewEvents(deps, colleague), renewStories(deps, staff)])
   },

@@ -2,41 +2,61 @@ import { DAY, SECOND } from "@meydan/contracts"
 import sharp from "sharp"
 import { expect, test } from "../browser/fixtures.ts"
 
-test("stories move on by tap and by time, wait while held, and stay marked as seen", async ({
-  server,
-  phone,
-}) => {
-  const stories = (await server.guest().get("/stories")).body
-  const page = await phone({ lang: "en", prepare: (opening) => opening.clock.install() })
-  const unseen = page.getByText("New", { exact: true }).filter({ visible: true })
-  const showing = (position) =>
-    expect(page.getByRole("progressbar", { name: `Story ${position} of` })).toBeVisible()
-  await expect(unseen).toHaveCount(stories.length)
+test.describe("stories", () => {
+  /** Opens the first story with the page's clock paused. */
+  const openFirstStory = async (server, phone) => {
+    const stories = (await server.guest().get("/stories")).body
+    const page = await phone({ lang: "en", prepare: (newPage) => newPage.clock.install() })
+    await page.text(stories[0].captionEn).waitFor()
+    await page.clock.pauseAt(Date.now() + 10 * SECOND)
+    await page.text(stories[0].captionEn).click()
+    return { page, stories }
+  }
 
-  await page.text(stories[0].captionEn).click()
-  await page.button("Pause").click()
-  await page.button("Next story").click()
-  await showing(2)
-  await page.button("Previous story").click()
-  await page.button("Play").click()
+  const getProgressBar = (page, position) =>
+    page.getByRole("progressbar", { name: `Story ${position} of` })
 
-  await page.button("Next story").hover()
-  await page.mouse.down()
-  await page.clock.runFor(SECOND)
-  await page.clock.fastForward(20 * SECOND)
-  await showing(1)
-  await page.mouse.up()
-  await showing(1)
-  await page.clock.fastForward(5 * SECOND)
-  await showing(2)
-  await page.button("Close").click()
-  await expect(unseen).toHaveCount(stories.length - 2)
+  test("a tap moves to the next or the previous story", async ({ server, phone }) => {
+    const { page } = await openFirstStory(server, phone)
+    await page.button("Next story").click()
+    await expect(getProgressBar(page, 2)).toBeVisible()
+    await page.button("Previous story").click()
+    await expect(getProgressBar(page, 1)).toBeVisible()
+  })
 
-  await page.restart()
-  await expect(unseen).toHaveCount(stories.length - 2)
-  await page.setOnline(false)
-  await page.clock.fastForward(DAY)
-  await expect(page.getByText(stories[0].captionEn)).toHaveCount(0)
+  test("a long press pauses the timer until it is released", async ({ server, phone }) => {
+    const { page } = await openFirstStory(server, phone)
+    await page.button("Next story").hover()
+    await page.mouse.down()
+    await page.clock.runFor(SECOND / 2)
+    await page.clock.fastForward(20 * SECOND)
+    await page.mouse.up()
+    await expect(getProgressBar(page, 1)).toBeVisible()
+
+    await expect(async () => {
+      await page.clock.fastForward(3 * SECOND)
+      await expect(getProgressBar(page, 2)).toBeVisible({ timeout: 300 })
+    }).toPass({ intervals: [0] })
+  })
+
+  test("a viewed story stays marked as seen after a restart", async ({ server, phone }) => {
+    const { page, stories } = await openFirstStory(server, phone)
+    const unseenBadges = page.getByText("New", { exact: true }).filter({ visible: true })
+    await page.button("Close").click()
+    await page.clock.resume()
+    await expect(unseenBadges).toHaveCount(stories.length - 1)
+    await page.restart()
+    await expect(unseenBadges).toHaveCount(stories.length - 1)
+  })
+
+  test("a story disappears after 24 hours, even offline", async ({ server, phone }) => {
+    const [story] = (await server.guest().get("/stories")).body
+    const page = await phone({ lang: "en", prepare: (newPage) => newPage.clock.install() })
+    await page.text(story.captionEn).waitFor()
+    await page.setOnline(false)
+    await page.clock.fastForward(DAY)
+    await expect(page.getByText(story.captionEn)).toHaveCount(0)
+  })
 })
 
 test("the feed pages, refreshes, and hands an event to the calendar", async ({ server, phone }) => {

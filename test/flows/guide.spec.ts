@@ -1,10 +1,11 @@
 import { northOf } from "../api/places/support.ts"
-import { expect, test } from "../browser/fixtures.ts"
+import { expect, startTown, test } from "../browser/fixtures.ts"
+import { openPhone } from "../browser/phone.ts"
 
-const placesOn = async (server) => (await server.guest().get("/places")).body
+const getPlaces = async (server) => (await server.guest().get("/places")).body
 
 test("acceptance check 11: Check-in distance", async ({ server, phone }) => {
-  const places = await placesOn(server)
+  const places = await getPlaces(server)
   const [place] = places
   const visitor = await server.as("staff")
   const points = async () => (await visitor.get("/me")).body.points
@@ -27,32 +28,48 @@ test("acceptance check 11: Check-in distance", async ({ server, phone }) => {
   await expect(page.text(`1 of ${places.length} visited`)).toBeVisible()
 })
 
-test("the guide and the feed open offline after a restart, though never opened", async ({
-  server,
-  phone,
-}) => {
-  const pictures = (await placesOn(server)).flatMap(({ photoIds }) => photoIds)
-  const fetched = new Set()
-  const prepare = (page) => page.on("requestfinished", (request) => fetched.add(request.url()))
-  const page = await phone({ lang: "en", prepare })
-  const missing = () =>
-    pictures.filter((id) => !fetched.has(`${server.url}/media/${id}?size=thumbnail`))
-  await expect.poll(missing, { timeout: 45_000, intervals: [200] }).toEqual([])
+test.describe("offline after a restart, with screens that were never opened online", () => {
+  /** Stops the server instead of using `setOnline`, whose request routing disables the HTTP cache. */
+  const restartOffline = async (browser) => {
+    const server = await startTown()
+    const fetchedUrls = new Set()
+    const prepare = (page) => page.on("requestfinished", (call) => fetchedUrls.add(call.url()))
+    const place = (await getPlaces(server)).findLast(({ photoIds }) => photoIds.length > 0)
+    const thumbnailUrl = `${server.url}/media/${place.photoIds[0]}?size=thumbnail`
+    let page
+    try {
+      page = await openPhone(browser, server, { lang: "en", prepare })
+      await expect.poll(() => fetchedUrls, { timeout: 60_000 }).toContain(thumbnailUrl)
+      await page.change({ online: false })
+    } finally {
+      await server.stop()
+    }
+    await page.restart()
+    return { page, place, thumbnailUrl }
+  }
 
-  await page.setOnline(false)
-  await page.restart()
-  await page.tab("Feed").click()
-  await expect(page.text(/You are offline. Last updated: /)).toBeVisible()
-  await page.radio("Events").click()
-  await expect(page.getByText("A new playground opens")).toHaveCount(0)
-  await page.text("Folk songs on the waterfront").click()
-  await expect(page.text("bring a folding chair")).toBeVisible()
+  test("the feed filters and opens an event from the cache", async ({ browser }) => {
+    const { page } = await restartOffline(browser)
+    await page.tab("Feed").click()
+    await expect(page.text(/You are offline. Last updated: /)).toBeVisible()
+    await page.radio("Events").click()
+    await expect(page.getByText("A new playground opens")).toHaveCount(0)
+    await page.text("Folk songs on the waterfront").click()
+    await expect(page.text("bring a folding chair")).toBeVisible()
+    await page.context().close()
+  })
 
-  await page.openLink("guide")
-  await page.field("Search the guide").fill("CIMENLIK")
-  await expect(page.text(/You are offline. Last updated: /)).toBeVisible()
-  await page.text(/^Çimenlik/).click()
-  await expect(page.button("Visited")).toBeDisabled()
+  test("the guide finds and opens a place with its cached picture", async ({ browser }) => {
+    const { page, place, thumbnailUrl } = await restartOffline(browser)
+    await page.openLink("guide")
+    await page.field("Search the guide").fill(place.name.toUpperCase())
+    await expect(page.text(/You are offline. Last updated: /)).toBeVisible()
+    await page.text(place.nameEn).click()
+    const image = page.locator(`img[src="${thumbnailUrl}"]`).filter({ visible: true })
+    await expect(image).toHaveJSProperty("naturalWidth", 480)
+    await expect(page.button("Visited")).toBeDisabled()
+    await page.context().close()
+  })
 })
 
 test("staff add a place by its pin", async ({ server, phone }) => {
@@ -70,7 +87,7 @@ test("staff add a place by its pin", async ({ server, phone }) => {
   await page.button("Save").click()
   await page.field("Search the guide").fill("fener burnu")
   await expect(page.text("No English text")).toBeVisible()
-  expect((await placesOn(server)).at(-1)).toMatchObject({
+  expect((await getPlaces(server)).at(-1)).toMatchObject({
     name: "Fener Burnu",
     category: "nature",
     lat: expect.closeTo(server.deps.town.centre.lat, 1),

@@ -1,9 +1,14 @@
 import { HOUR, metresBetween } from "@meydan/contracts"
-import i18n from "../../src/locales/i18n.ts"
+import { createInstance } from "i18next"
+import common from "../../src/locales/en/common.json" with { type: "json" }
+import media from "../../src/locales/en/media.json" with { type: "json" }
+import requests from "../../src/locales/en/requests.json" with { type: "json" }
 import { expect, test } from "../browser/fixtures.ts"
 import { fillRequest, sampleRequest, TITLE } from "../browser/requests.ts"
 
-const t = i18n.getFixedT("en")
+const translation = { ...common, ...media, ...requests }
+const t = await createInstance().init({ lng: "en", resources: { en: { translation } } })
+
 const HERE = { lat: 40.1512, lng: 26.4123 }
 const NEW_REQUEST = { as: "resident", lang: "en", open: "requests/new" }
 

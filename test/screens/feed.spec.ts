@@ -38,3 +38,11 @@ scene("staff-story-editor", {
     await openStory(page)
   },
 })
+scene("staff-event-preview", {
+  as: "staff",
+  open: "staff/events",
+  steps: async (page, t) => {
+    await page.text(/türkü akşamı|Folk songs/).click()
+    await page.button(t("preview")).click()
+  },
+})

@@ -30,21 +30,29 @@ const postsAfter = async (
   return rows.map(presentPost)
 }
 
-const campaignsAfter = async ({ db, clock }: BaseDeps, page: PageQuery): Promise<FeedItem[]> => {
-  const { where, orderBy, limit } = newestFirst(campaigns.createdAt, campaigns.id, page)
+const listCampaignPage = async ({ db, clock }: BaseDeps, page: PageQuery): Promise<FeedItem[]> => {
+  // Ordering the subquery by validUntil makes PostgreSQL use that index. With the createdAt index,
+  // the last page would scan every expired campaign.
+  const active = db
+    .select()
+    .from(campaigns)
+    .where(onOffer(clock.now()))
+    .orderBy(campaigns.validUntil)
+    .as("active")
+  const { where, orderBy, limit } = newestFirst(active.createdAt, active.id, page)
   const rows = await db
     .select({
-      id: campaigns.id,
-      title: campaigns.title,
-      titleEn: campaigns.titleEn,
-      imageId: sql<string | null>`coalesce(${campaigns.pictureId}, ${shops.pictureId})`,
+      id: active.id,
+      title: active.title,
+      titleEn: active.titleEn,
+      imageId: sql<string | null>`coalesce(${active.pictureId}, ${shops.pictureId})`,
       shopName: shops.name,
-      pointsCost: campaigns.pointsCost,
-      publishedAt: campaigns.createdAt,
+      pointsCost: active.pointsCost,
+      publishedAt: active.createdAt,
     })
-    .from(campaigns)
-    .innerJoin(shops, eq(shops.id, campaigns.shopId))
-    .where(and(onOffer(clock.now()), where))
+    .from(active)
+    .innerJoin(shops, eq(shops.id, active.shopId))
+    .where(where)
     .orderBy(...orderBy)
     .limit(limit)
   return rows.map((row) => ({
@@ -65,7 +73,7 @@ export const listFeed = async (
 ): Promise<Page<FeedItem>> => {
   const { toPage } = newestFirst(posts.publishedAt, posts.id, page)
   const sources = (type ? [type] : feedTypeSchema.options).map((source) =>
-    source === "campaign" ? campaignsAfter(deps, page) : postsAfter(deps, source, page),
+    source === "campaign" ? listCampaignPage(deps, page) : postsAfter(deps, source, page),
   )
   const items = (await Promise.all(sources)).flat().sort(byNewest)
   return toPage(

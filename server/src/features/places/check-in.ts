@@ -14,7 +14,7 @@ import { awardPoints, holdBalances } from "../points/index.ts"
 import { settleTasks } from "../tasks/index.ts"
 import { tooFarToCheckIn } from "./rules.ts"
 
-/** The position is judged and then forgotten. */
+/** `position` is validated against the place and is not stored. */
 export const checkIn = (
   deps: Deps,
   caller: Caller,
@@ -25,24 +25,27 @@ export const checkIn = (
     const place = found(
       await tx.select().from(places).where(eq(places.id, placeId)).for("key share"),
     )
-    const tooFar = tooFarToCheckIn(position, place)
-    if (tooFar) throw new AppError("too_far_to_check_in", tooFar)
+    const distanceDetails = tooFarToCheckIn(position, place)
+    if (distanceDetails) throw new AppError("too_far_to_check_in", distanceDetails)
 
     const { id: userId } = found(await holdBalances(tx, [caller.id]))
     const visit = { placeId: place.id, visitedAt: deps.clock.now() }
-    const added = await tx
+    const inserted = await tx
       .insert(visits)
       .values({ ...visit, userId })
       .onConflictDoNothing()
       .returning()
-    if (added.length === 0) throw new AppError("already_visited")
+    if (inserted.length === 0) throw new AppError("already_visited")
 
     const pointsEarned = await awardPoints(deps, tx, {
       userId,
       amount: CHECK_IN_POINTS,
       reason: "checkin",
       cause: place.id,
-      label: { tr: place.name, en: inLanguage("en", place.name, place.nameEn) },
+      label: {
+        tr: `Ziyaret: ${place.name}`,
+        en: `Visit: ${inLanguage("en", place.name, place.nameEn)}`,
+      },
     })
     await settleTasks(deps, tx, userId)
     return { ...visit, visitedAt: visit.visitedAt.toISOString(), pointsEarned }

@@ -11,6 +11,7 @@ type Props = {
   publishedAt?: Instant
 }
 
+/** Shows `publishedAt` for news only: on an event it would be mistaken for the start time. */
 const Byline = ({ type, publishedAt }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
@@ -20,7 +21,7 @@ const Byline = ({ type, publishedAt }: Props): ReactElement => {
       <AppText variant="caption" weight={700} tone="accent">
         {t(`feed_type_${type}`)}
       </AppText>
-      {` · ${format.ago(publishedAt ?? now)}`}
+      {type === "news" && ` · ${format.ago(publishedAt ?? now)}`}
     </AppText>
   )
 }

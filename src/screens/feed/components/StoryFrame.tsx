@@ -33,7 +33,7 @@ const StoryFrame = ({ story, backdrop, bars, control, onClose, children }: Props
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
       <StatusBar barStyle="light-content" />
-      <View aria-hidden className="absolute inset-0 opacity-40">
+      <View aria-hidden className="absolute -inset-16 opacity-40">
         {backdrop}
       </View>
       {bars}
