@@ -1,4 +1,4 @@
-import { after, DAY, HOUR, type NewBloodRequest, type Point, REST_DAYS } from "@meydan/contracts"
+import { after, DAY, HOUR, type NewBloodRequest, REST_DAYS } from "@meydan/contracts"
 import { and, eq } from "drizzle-orm"
 import type { Deps } from "../../server/src/core/deps.ts"
 import { bloodRequests } from "../../server/src/db/schema/blood.ts"
@@ -13,7 +13,6 @@ import { type People, samplePerson } from "./people.ts"
 
 const STATE_HOSPITAL = "Mehmet Akif Ersoy Devlet Hastanesi"
 const UNIVERSITY_HOSPITAL = "ÇOMÜ Hastanesi"
-const CAMPUS: Point = { lat: 40.1125, lng: 26.4165 }
 
 const VOLUNTEERS = {
   selin: { displayName: "Selin Aydın", bloodGroup: "A+" },
@@ -76,7 +75,7 @@ const volunteer = (deps: Deps, name: Volunteer): Promise<Caller> =>
 const relativeOf = (deps: Deps, need: Need): Promise<Caller> =>
   samplePerson(deps, `relative-${NEEDS.indexOf(need)}`, { displayName: need.relative })
 
-const publish = async (deps: Deps, { colleague }: People, need: Need): Promise<string> => {
+const publishRequest = async (deps: Deps, { colleague }: People, need: Need): Promise<string> => {
   const { bloodGroup, units, hospital, note, hours } = need
   const nextHour = Math.ceil(deps.clock.now().getTime() / HOUR) * HOUR
   const deadline = after(nextHour, hours * HOUR).toISOString()
@@ -85,8 +84,7 @@ const publish = async (deps: Deps, { colleague }: People, need: Need): Promise<s
   const { id } = await postRequest(deps, await relativeOf(deps, need), input, "tr")
   if (need.pending) return id
 
-  const location = hospital === UNIVERSITY_HOSPITAL ? CAMPUS : undefined
-  await verifyRequest(deps, colleague, id, { location })
+  await verifyRequest(deps, colleague, id, {})
   for (const name of [need.donated, need.coming]) {
     if (name) await offerToDonate(deps, await volunteer(deps, name), id)
   }
@@ -99,7 +97,7 @@ export const blood: SamplePart = {
     for (const name of Object.keys(VOLUNTEERS)) await volunteer(deps, name as Volunteer)
 
     const monthsAgo = { ...deps, clock: { now: () => after(deps.clock.now(), -140 * DAY) } }
-    const id = await publish(monthsAgo, people, SURGERY)
+    const id = await publishRequest(monthsAgo, people, SURGERY)
     await offerToDonate(monthsAgo, people.donor, id)
     await settleOffer(monthsAgo, people.donor, id, DONATED)
     await closeOwnRequest(monthsAgo, await relativeOf(deps, SURGERY), id, "fulfilled")
@@ -108,7 +106,8 @@ export const blood: SamplePart = {
     for (const need of NEEDS) {
       const { id } = await relativeOf(deps, need)
       const current = and(eq(bloodRequests.userId, id), unfinishedAt(deps.clock.now()))
-      if ((await deps.db.$count(bloodRequests, current)) === 0) await publish(deps, people, need)
+      if ((await deps.db.$count(bloodRequests, current)) === 0)
+        await publishRequest(deps, people, need)
     }
   },
 }

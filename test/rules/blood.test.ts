@@ -9,7 +9,7 @@ import {
 } from "@meydan/contracts"
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { withoutPhoneNumbers } from "../../server/src/features/blood/rules.ts"
+import { redactPhoneNumbers } from "../../server/src/features/blood/rules.ts"
 import { holds } from "../support/property.ts"
 
 const group = fc.constantFrom(...bloodGroupSchema.options)
@@ -46,17 +46,22 @@ test("only an unfinished request expires, and exactly at its deadline", () => {
   expect(at(10)).toEqual(["expired", "expired", "fulfilled"])
 })
 
-test("a phone number is hidden however it is spaced, and a date or a room number is not", () => {
-  const gaps = fc.array(fc.constantFrom("", " ", "-", ") ", " - "), {
-    minLength: 11,
-    maxLength: 11,
-  })
+test("a phone number is redacted with any separators", () => {
+  const digits = [..."05321234567"]
+  const separator = fc.constantFrom("", " ", "-", ".", "/", ") ", " - ")
+  const separatorList = fc.array(separator, { minLength: digits.length, maxLength: digits.length })
   holds(
-    fc.property(gaps, (between) => {
-      const typed = [..."05321234567"].map((digit, place) => digit + between[place]).join("")
-      expect(withoutPhoneNumbers(`Arayın: ${typed}`)).not.toMatch(/\d/)
+    fc.property(separatorList, (separators) => {
+      const phone = digits.map((digit, index) => digit + separators[index]).join("")
+      expect(redactPhoneNumbers(`Arayın: ${phone}`)).not.toMatch(/\d/)
     }),
   )
-  const plain = "Ameliyat 17.03.2026 14:00, 3. kat, oda 3012"
-  expect(withoutPhoneNumbers(plain)).toBe(plain)
+})
+
+test.each([
+  ["Ameliyat 17.03.2026 14:00, 3. kat, oda 3012", "Ameliyat 17.03.2026 14:00, 3. kat, oda 3012"],
+  ["Ameliyat 17/03/2026 14.00", "Ameliyat 17/03/2026 14.00"],
+  ["17.03.2026 0532.123.45.67", "17.03.2026 …"],
+])("redaction keeps dates, times and room numbers: %s", (input, expected) => {
+  expect(redactPhoneNumbers(input)).toBe(expected)
 })

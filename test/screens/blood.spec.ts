@@ -75,3 +75,30 @@ scene("blood-verify", {
   steps: pressing("blood_verify"),
 })
 scene("blood-removal", { as: "staff", open: "staff/blood", steps: pressing("blood_remove") })
+scene("blood-own-list", {
+  as: "resident",
+  open: async (server) => {
+    const owner = await server.as("resident")
+    const { path } = await openNeed(server, { owner, hospital: HOSPITAL, bloodGroup: "B-" })
+    await owner.post(`${path}/fulfil`)
+    await ownOpenRequest(server)
+    await postNeed(server, { owner })
+    return "blood"
+  },
+  steps: pressing("blood_filter_mine"),
+})
+scene("blood-edit", {
+  as: "resident",
+  open: ownOpenRequest,
+  height: 1100,
+  steps: pressing("more_actions", "blood_edit"),
+})
+scene("blood-closed", {
+  as: "donor",
+  open: async (server) => {
+    const { id, path, owner } = await openNeed(server, { hospital: HOSPITAL })
+    await (await server.as("donor")).post(`${path}/offers`)
+    await owner.post(`${path}/fulfil`)
+    return `blood/${id}`
+  },
+})

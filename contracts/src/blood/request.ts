@@ -73,6 +73,7 @@ const privateFieldsSchema = z.object({
   pendingSince: instantSchema,
   dutyPhone: z.string().nullable(),
   alerts: z.object({ recipients: count, sent: count, failed: count, overBudget: count }).nullable(),
+  /** `donorName` is empty unless the caller owns the request. */
   offers: z.array(
     z.object({ id: idSchema, donorName: z.string(), status: offerStatusSchema, at: instantSchema }),
   ),

@@ -190,3 +190,73 @@ test("a donation earns no points, and brings a history, a pause and a reminder",
     "Blood is urgently needed",
   ])
 })
+
+test("only the requester sees a donor's name", async () => {
+  const { path, owner } = await openNeed(server)
+  const donor = await server.user({ displayName: "Mert" })
+  const staff = await server.user({ role: "staff" })
+  await donor.post(`${path}/offers`)
+
+  expect((await owner.get(path)).body.offers).toMatchObject([{ donorName: "Mert" }])
+  for (const staffPath of [path, "/staff/blood-requests"]) {
+    expect(JSON.stringify((await staff.get(staffPath)).body)).not.toContain("Mert")
+  }
+})
+
+test("an offer notification gives the progress and omits the donor's name", async () => {
+  const { path, owner } = await openNeed(server, { units: 2 })
+  const donor = await server.user({ displayName: "Mert" })
+  await donor.post(`${path}/offers`)
+
+  const [{ body }] = (await owner.get("/notifications")).body.items
+  expect(body.en).toBe("Deniz Hastanesi: Units given: 0 of 2. Donors on their way: 1.")
+})
+
+test("the last needed donation prompts the requester to close the request", async () => {
+  const { path, owner } = await openNeed(server, { units: 1 })
+  const donor = await server.user()
+  await donor.post(`${path}/offers`)
+  await donor.patch(`${path}/offers/mine`, { status: "donated" })
+
+  const [{ body }] = (await owner.get("/notifications")).body.items
+  expect(body.en).toContain("1 of 1. If the need is met, please close your request.")
+})
+
+test("the requester is notified when a donor who was coming deletes their account", async () => {
+  const { path, owner } = await openNeed(server)
+  const donor = await server.user()
+  await donor.post(`${path}/offers`)
+  await donor.delete("/me")
+
+  const [{ title, body }] = (await owner.get("/notifications")).body.items
+  expect(title.en).toBe("A donor cannot come")
+  expect(body.en).toContain("Donors on their way: 0.")
+})
+
+test("every offer that races with closing is either rejected or told not to come", async () => {
+  const { path, owner } = await openNeed(server)
+  const donors = await inParallel(6, () => server.user({ language: "en" }))
+  const offers = donors.map((donor) => donor.post(`${path}/offers`))
+  const [responses] = await Promise.all([Promise.all(offers), owner.post(`${path}/fulfil`)])
+
+  const expectedTitles = { 201: ["There is no need to come"], 409: [] }
+  for (const [index, { status }] of responses.entries()) {
+    expect(await titlesTo(server, donors[index])).toEqual(expectedTitles[status])
+  }
+})
+
+test.each([
+  [90, "2028-03-31"],
+  [120, "2028-04-30"],
+])(
+  "a donation on 2028-01-01 with restDays %i allows the next on %s",
+  async (restDays, expected) => {
+    server.clock.set("2028-01-01T00:30:00+03:00")
+    const { path } = await openNeed(server)
+    const donor = await server.user()
+    await donor.post(`${path}/offers`)
+    await donor.patch(`${path}/offers/mine`, { status: "donated", restDays })
+
+    expect((await donor.get("/me/donations")).body.nextDonationOn).toBe(expected)
+  },
+)

@@ -165,3 +165,13 @@ test("the number and the note are erased a month after a request closes", async 
   await server.runSchedules("erase-old-blood-contacts")
   expect((await owner.get(path)).body).toMatchObject({ contactPhone: null, note: null })
 })
+
+test("every hospital in Çanakkale's list has coordinates and directions for donors", async () => {
+  const { body: hospitals } = await server.guest().get("/hospitals")
+  const expected = {
+    location: { lat: expect.closeTo(40.1, 1), lng: expect.closeTo(26.4, 1) },
+    whereToGo: expect.any(String),
+    whereToGoEn: expect.any(String),
+  }
+  expect(hospitals).toMatchObject([expected, expected])
+})

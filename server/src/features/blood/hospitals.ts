@@ -4,7 +4,7 @@ import { z } from "zod"
 import { type Deps, perServer } from "../../core/deps.ts"
 import type { Queries } from "../../db/connect.ts"
 import { bloodRequests } from "../../db/schema/blood.ts"
-import { withoutPhoneNumbers } from "./rules.ts"
+import { redactPhoneNumbers } from "./rules.ts"
 
 export const listedHospitals = perServer(
   ({ town }) => town.read("hospitals.json", z.array(hospitalSchema)) ?? [],
@@ -23,7 +23,7 @@ export const placeHospital = async (
   db: Queries,
   typed: string,
 ): Promise<{ hospital: string; pin: Point | null }> => {
-  const hospital = findListedHospital(deps, typed)?.name ?? withoutPhoneNumbers(typed)
+  const hospital = findListedHospital(deps, typed)?.name ?? redactPhoneNumbers(typed)
   const [earlier] = await db
     .select({ pin: bloodRequests.pin })
     .from(bloodRequests)

@@ -8,7 +8,7 @@ import { staffEndpoints } from "./endpoints/staff.ts"
 import { eraseOldContacts } from "./forget.ts"
 import { listedHospitals } from "./hospitals.ts"
 
-export { forgetDonor, forgetUser } from "./forget.ts"
+export { closeBloodActivity, forgetDonor } from "./forget.ts"
 export { listOpenBloodRequests } from "./read.ts"
 
 export const blood: Feature = {

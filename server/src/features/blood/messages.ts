@@ -1,6 +1,7 @@
 import type { OfferStatus, TownTime, Wording } from "@meydan/contracts"
 import type { BloodRequestRow } from "../../db/schema/blood.ts"
 import type { Message } from "../notifications/index.ts"
+import type { OfferCounts } from "./rules.ts"
 
 // These show on locked screens and pass through vendors, so none names a group or a phone number.
 
@@ -111,30 +112,33 @@ export const holdOn = (request: BloodRequestRow): Message => ({
   link: "blood",
 })
 
-const OFFER_NEWS: Record<OfferStatus, { title: Wording; deed: Wording }> = {
-  coming: {
-    title: { tr: "Bir bağışçı geliyor", en: "A donor is coming" },
-    deed: { tr: "kan vermeye geliyor.", en: "is coming to give blood." },
-  },
-  donated: {
-    title: { tr: "Bir bağış yapıldı", en: "A donor has given blood" },
-    deed: { tr: "kan verdi.", en: "has given blood." },
-  },
-  withdrew: {
-    title: { tr: "Bir bağışçı gelemiyor", en: "A donor cannot come" },
-    deed: { tr: "gelemeyeceğini bildirdi.", en: "can no longer come." },
-  },
-  turned_away: {
-    title: { tr: "Bir bağış yapılamadı", en: "A donor could not give" },
-    deed: { tr: "geldi ancak kan veremedi.", en: "came, but could not give blood." },
-  },
+const OFFER_TITLES: Record<OfferStatus, Wording> = {
+  coming: { tr: "Bir bağışçı geliyor", en: "A donor is coming" },
+  donated: { tr: "Bir bağış yapıldı", en: "A donor has given blood" },
+  withdrew: { tr: "Bir bağışçı gelemiyor", en: "A donor cannot come" },
+  turned_away: { tr: "Bir bağış yapılamadı", en: "A donor could not give" },
 }
 
-export const offerNews = (request: BloodRequestRow, status: OfferStatus, name: string): Message => {
-  const { title, deed } = OFFER_NEWS[status]
-  const text = { tr: `${name || "Bir bağışçı"} ${deed.tr}`, en: `${name || "A donor"} ${deed.en}` }
-  return { ...about(request, title, text), ...(status !== "donated" && whileUnchanged(request)) }
-}
+const formatProgress = (units: number, { coming, donated }: OfferCounts): Wording =>
+  donated >= units
+    ? {
+        tr: `${donated} / ${units} ünite bağışlandı. İhtiyaç karşılandıysa çağrınızı kapatın.`,
+        en: `Units given: ${donated} of ${units}. If the need is met, please close your request.`,
+      }
+    : {
+        tr: `${donated} / ${units} ünite bağışlandı. Yoldaki bağışçı sayısı: ${coming}.`,
+        en: `Units given: ${donated} of ${units}. Donors on their way: ${coming}.`,
+      }
+
+/** Omits the donor's name: the text passes through push vendors and outlives a deleted account. */
+export const buildOfferMessage = (
+  request: BloodRequestRow,
+  status: OfferStatus,
+  counts: OfferCounts,
+): Message => ({
+  ...about(request, OFFER_TITLES[status], formatProgress(request.units, counts)),
+  ...(status !== "donated" && whileUnchanged(request)),
+})
 
 export const REST_IS_OVER: Message = {
   kind: "blood",

@@ -1,10 +1,15 @@
-import { bloodStatusAt, type OfferOutcome, type RevealedContact, shiftDay } from "@meydan/contracts"
+import {
+  bloodStatusAt,
+  type OfferOutcome,
+  type OfferStatus,
+  type RevealedContact,
+  shiftDay,
+} from "@meydan/contracts"
 import { and, eq } from "drizzle-orm"
-import type { Deps } from "../../core/deps.ts"
+import type { BaseDeps, Deps } from "../../core/deps.ts"
 import { AppError, found } from "../../core/errors.ts"
 import { requireQuota } from "../../core/quota.ts"
 import type { Transaction } from "../../db/connect.ts"
-import { users } from "../../db/schema/accounts.ts"
 import {
   type BloodRequestRow,
   contactReveals,
@@ -13,8 +18,8 @@ import {
 } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { notify } from "../notifications/index.ts"
-import { offerNews } from "./messages.ts"
-import { REVEALS_PER_DAY } from "./rules.ts"
+import { buildOfferMessage } from "./messages.ts"
+import { countOffers, REVEALS_PER_DAY } from "./rules.ts"
 import { lockRequest, ownerOf, requireUnfinished } from "./store.ts"
 
 /** Each offer alerts the family, so one donor may change their mind only so often in a day. */
@@ -46,14 +51,30 @@ const logReveal = async (
   await requireQuota(tx, now, cap, "too_many_reveals")
 }
 
-const moveOffer = async (
+/** Notifies the owner that an offer changed to `status`. Does nothing unless the request is open. */
+export const notifyOfferChange = async (
+  deps: BaseDeps,
+  tx: Transaction,
+  request: BloodRequestRow,
+  status: OfferStatus,
+): Promise<void> => {
+  if (bloodStatusAt(request, deps.clock.now()) !== "open") return
+  const offers = await tx
+    .select({ status: donationOffers.status })
+    .from(donationOffers)
+    .where(eq(donationOffers.bloodRequestId, request.id))
+  const message = buildOfferMessage(request, status, countOffers(offers))
+  await notify(deps, tx, { to: ownerOf(request), ...message })
+}
+
+const upsertOffer = async (
   deps: Deps,
   tx: Transaction,
   { request, donor }: Answer,
-  move: Pick<DonationOfferRow, "status" | "restEndsOn">,
+  fields: Pick<DonationOfferRow, "status" | "restEndsOn">,
 ): Promise<DonationOfferRow> => {
   const now = deps.clock.now()
-  const changes = { ...move, changedAt: now }
+  const changes = { ...fields, changedAt: now }
   const offer = found(
     await tx
       .insert(donationOffers)
@@ -64,12 +85,7 @@ const moveOffer = async (
       })
       .returning(),
   )
-  // Once the need has passed, the family is left in peace.
-  if (bloodStatusAt(request, now) === "open") {
-    const { displayName } = found(await tx.select().from(users).where(eq(users.id, donor.id)))
-    const news = offerNews(request, offer.status, displayName)
-    await notify(deps, tx, { to: ownerOf(request), ...news })
-  }
+  await notifyOfferChange(deps, tx, request, offer.status)
   return offer
 }
 
@@ -82,7 +98,7 @@ const setOut = async (deps: Deps, tx: Transaction, answer: Answer): Promise<Dona
     limit: OFFERS_PER_REQUEST,
     resetsAt: deps.town.time.nextMidnight(now),
   })
-  return moveOffer(deps, tx, answer, { status: "coming", restEndsOn: null })
+  return upsertOffer(deps, tx, answer, { status: "coming", restEndsOn: null })
 }
 
 export const offerToDonate = (deps: Deps, donor: Caller, id: string): Promise<RevealedContact> =>
@@ -117,5 +133,5 @@ export const settleOffer = (
     if (offer.status !== "coming") throw new AppError("offer_settled")
     const today = deps.town.time.dayOf(deps.clock.now())
     const restEndsOn = status === "donated" ? shiftDay(today, restDays) : null
-    await moveOffer(deps, tx, answer, { status, restEndsOn })
+    await upsertOffer(deps, tx, answer, { status, restEndsOn })
   })

@@ -11,7 +11,7 @@ import { notifications } from "../../db/schema/notifications.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { findListedHospital } from "./hospitals.ts"
 import { publicPathOf } from "./messages.ts"
-import { withoutPhoneNumbers } from "./rules.ts"
+import { countOffers, redactPhoneNumbers } from "./rules.ts"
 
 type NamedOffer = DonationOfferRow & { donorName: string }
 
@@ -39,7 +39,7 @@ const loadOffers = async (
   return ({ id }) => offers.get(id) ?? []
 }
 
-const publicFields = (
+const toPublicFields = (
   deps: Deps,
   caller: Caller | undefined,
   request: BloodRequestRow,
@@ -54,11 +54,10 @@ const publicFields = (
     location: listed?.location ?? request.pin,
     whereToGo: listed?.whereToGo ?? null,
     whereToGoEn: listed?.whereToGoEn ?? null,
-    note: request.note && withoutPhoneNumbers(request.note),
+    note: request.note && redactPhoneNumbers(request.note),
     deadline: request.deadline.toISOString(),
     status: bloodStatusAt(request, deps.clock.now()),
-    coming: offers.filter(({ status }) => status === "coming").length,
-    donated: offers.filter(({ status }) => status === "donated").length,
+    ...countOffers(offers),
     mine: request.userId === caller?.id,
     myOffer: offers.find(({ userId }) => userId === caller?.id)?.status ?? null,
     shareUrl: publicUrl(deps, publicPathOf(request)),
@@ -66,13 +65,17 @@ const publicFields = (
   }
 }
 
-export const publicPresenter: Presenter<BloodRequest> = async (deps, caller, requests) => {
-  const offersOf = await loadOffers(deps, requests)
-  return (request) => publicFields(deps, caller, request, offersOf(request))
+export const createPublicPresenter: Presenter<BloodRequest> = async (deps, caller, requests) => {
+  const getOffers = await loadOffers(deps, requests)
+  return (request) => toPublicFields(deps, caller, request, getOffers(request))
 }
 
-export const managedPresenter: Presenter<ManagedBloodRequest> = async (deps, caller, requests) => {
-  const offersOf = await loadOffers(deps, requests)
+export const createManagedPresenter: Presenter<ManagedBloodRequest> = async (
+  deps,
+  caller,
+  requests,
+) => {
+  const getOffers = await loadOffers(deps, requests)
   const alertIds = requests.flatMap(({ alertId }) => alertId ?? [])
   const alerts = await deps.db
     .select()
@@ -82,7 +85,7 @@ export const managedPresenter: Presenter<ManagedBloodRequest> = async (deps, cal
     alerts.map((alert) => [alert.id, alert]),
   )
   return (request) => ({
-    ...publicFields(deps, caller, request, offersOf(request)),
+    ...toPublicFields(deps, caller, request, getOffers(request)),
     note: request.note,
     userId: request.userId,
     verifiedBy: request.verifiedBy,
@@ -92,9 +95,10 @@ export const managedPresenter: Presenter<ManagedBloodRequest> = async (deps, cal
     pendingSince: request.pendingSince.toISOString(),
     dutyPhone: deps.town.dutyPhone ?? null,
     alerts: alertById.get(request.alertId) ?? null,
-    offers: offersOf(request).map(({ id, donorName, status, changedAt }) => ({
+    offers: getOffers(request).map(({ id, donorName, status, changedAt }) => ({
       id,
-      donorName,
+      // Owner only: a name next to a request's blood group implies the donor's own group.
+      donorName: request.userId === caller?.id ? donorName : "",
       status,
       at: changedAt.toISOString(),
     })),
@@ -105,4 +109,4 @@ export const presentManaged = async (
   deps: Deps,
   caller: Caller | undefined,
   request: BloodRequestRow,
-): Promise<ManagedBloodRequest> => (await managedPresenter(deps, caller, [request]))(request)
+): Promise<ManagedBloodRequest> => (await createManagedPresenter(deps, caller, [request]))(request)

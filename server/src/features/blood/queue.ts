@@ -12,7 +12,7 @@ import { type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { listeningForAlerts } from "../notifications/index.ts"
 import { findListedHospital } from "./hospitals.ts"
-import { managedPresenter } from "./present.ts"
+import { createManagedPresenter } from "./present.ts"
 import { likenessOf } from "./rules.ts"
 import { MOST_LISTED, ownerOf, unfinishedAt } from "./store.ts"
 
@@ -66,7 +66,7 @@ export const readQueue = async (deps: Deps, staff: Caller): Promise<BloodQueue> 
     .filter(({ status }) => status === "pending")
     .sort((a, b) => a.pendingSince.getTime() - b.pendingSince.getTime())
   const [present, donors, ownGroups] = await Promise.all([
-    managedPresenter(deps, staff, unfinished),
+    createManagedPresenter(deps, staff, unfinished),
     countDonors(deps),
     groupsOfOwners(deps, pending),
   ])

@@ -15,7 +15,7 @@ import { found } from "../../core/errors.ts"
 import { newestFirst } from "../../db/paging.ts"
 import { bloodRequests } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
-import { managedPresenter, publicPresenter } from "./present.ts"
+import { createManagedPresenter, createPublicPresenter } from "./present.ts"
 import { manages, MOST_LISTED, requireVisible, unfinishedAt } from "./store.ts"
 
 export const openQuerySchema = z
@@ -40,7 +40,7 @@ export const listOpenBloodRequests = async (
     .orderBy(bloodRequests.deadline)
     .limit(MOST_LISTED)
   const suited = open.filter((request) => !bloodGroup || canGiveTo(bloodGroup, request.bloodGroup))
-  const present = await publicPresenter(deps, caller, suited)
+  const present = await createPublicPresenter(deps, caller, suited)
   const from = lat === undefined || lng === undefined ? null : { lat, lng }
   return mostUrgentFirst(suited.map(present), now, from)
 }
@@ -57,7 +57,11 @@ export const listOwnRequests = async (
     .where(and(eq(bloodRequests.userId, caller.id), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
-  return paging.toPage(rows, (row) => row.createdAt, await publicPresenter(deps, caller, rows))
+  return paging.toPage(
+    rows,
+    (row) => row.createdAt,
+    await createPublicPresenter(deps, caller, rows),
+  )
 }
 
 export const readRequest = async (
@@ -67,6 +71,6 @@ export const readRequest = async (
 ): Promise<BloodRequestDetail> => {
   const request = found(await deps.db.select().from(bloodRequests).where(eq(bloodRequests.id, id)))
   requireVisible(caller, request)
-  const presenter = manages(caller, request) ? managedPresenter : publicPresenter
+  const presenter = manages(caller, request) ? createManagedPresenter : createPublicPresenter
   return (await presenter(deps, caller, [request]))(request)
 }

@@ -3,6 +3,7 @@ import {
   fold,
   LONGEST_BLOOD_DEADLINE,
   MINUTE,
+  type OfferStatus,
   type Wording,
 } from "@meydan/contracts"
 
@@ -41,6 +42,19 @@ export const likenessOf = (a: Posting, b: Posting): "phone" | "need" | undefined
   return isSameNeed(a, b) ? "need" : undefined
 }
 
-/** A number typed into a public field would get round the log and the cap on reveals. */
-export const withoutPhoneNumbers = (text: string): string =>
-  text.replace(/[+(]*\d(?:[\s()-]{0,3}\d){9,}/g, "…")
+export type OfferCounts = { coming: number; donated: number }
+
+export const countOffers = (offers: { status: OfferStatus }[]): OfferCounts => ({
+  coming: offers.filter(({ status }) => status === "coming").length,
+  donated: offers.filter(({ status }) => status === "donated").length,
+})
+
+const DATE_PATTERN = /\b(?:0?[1-9]|[12]\d|3[01])[./](?:0?[1-9]|1[0-2])[./]20\d\d\b/
+/** Ten or more digits, with up to three separator characters between any two. */
+const PHONE_PATTERN = /[+(]*\d(?:[\s()./_–-]{0,3}\d){9,}/
+/** The date alternative comes first, because "17.03.2026 14" also matches PHONE_PATTERN. */
+const DATE_OR_PHONE_PATTERN = new RegExp(`(${DATE_PATTERN.source})|${PHONE_PATTERN.source}`, "g")
+
+/** A phone number in a public field would bypass the reveal log and the daily reveal limit. */
+export const redactPhoneNumbers = (text: string): string =>
+  text.replace(DATE_OR_PHONE_PATTERN, (_match, date: string | undefined) => date ?? "…")
