@@ -1,6 +1,6 @@
 import { languageSchema, type Verification } from "@meydan/contracts"
 import { accountApi } from "services/api/account"
-import type { PushMessage } from "services/PushService"
+import type { PushMessage, PushService } from "services/PushService"
 import { type Core, createCore } from "store"
 import { signedOut } from "store/session/slice"
 import { languageChosen, onboardingFinished } from "store/settings/slice"
@@ -23,7 +23,9 @@ declare global {
 
 export const startPhone = async (): Promise<Core> => {
   const push = localPush(browserDevice)
-  const core = createCore({ ...browserDevice, push })
+  const register: PushService["register"] = async () =>
+    surroundings.conditions().pushPermission === "granted" ? push.register() : null
+  const core = createCore({ ...browserDevice, push: { ...push, register } })
   const { store, persistor } = core
   await new Promise<void>((resolve) =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),

@@ -9,6 +9,7 @@ export type Conditions = {
   /** `null` puts the phone at the town's centre. */
   position: Point | null
   positionPermission: Permission
+  pushPermission: Permission
   reminders: Reminder[]
 }
 
@@ -35,6 +36,7 @@ let conditions: Conditions = {
   online: true,
   position: null,
   positionPermission: "granted",
+  pushPermission: "granted",
   reminders: [],
   ...(JSON.parse(localStorage.getItem(KEY) ?? "{}") as Partial<Conditions>),
 }

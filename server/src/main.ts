@@ -1,6 +1,6 @@
 import { busFeedFor } from "./adapters/bus-feed/index.ts"
-import { gorushPush } from "./adapters/gorush-push.ts"
-import { kannelSms } from "./adapters/kannel-sms.ts"
+import { createGorushGateway } from "./adapters/gorush-push.ts"
+import { createKannelSender } from "./adapters/kannel-sms.ts"
 import { sentryReports } from "./adapters/sentry-reports.ts"
 import { smtpMailer } from "./adapters/smtp-mailer.ts"
 import { systemClock } from "./adapters/system-clock.ts"
@@ -27,9 +27,9 @@ runMain(async () => {
     log,
     clock: systemClock,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : undefined,
+    sms: settings.SMS_URL ? createKannelSender(settings.SMS_URL) : undefined,
     push: settings.PUSH_URL
-      ? gorushPush(settings.PUSH_URL, { iosTopic: settings.PUSH_IOS_TOPIC })
+      ? createGorushGateway(settings.PUSH_URL, { iosTopic: settings.PUSH_IOS_TOPIC })
       : undefined,
     vehicleFeed: busFeedFor(settings, { town, log, clock: systemClock }),
     db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),

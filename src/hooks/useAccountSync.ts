@@ -5,9 +5,9 @@ import { useOnline } from "./useOnline"
 import { useServices } from "./useServices"
 import { useAppDispatch, useAppSelector } from "./useStore"
 
-/** Keeps the phone's copy of the account fresh, and the server told of its language and token. */
+/** Refreshes the stored user, and sends the app's language to the server. */
 export const useAccountSync = (): void => {
-  const { device, client } = useServices()
+  const { client } = useServices()
   const dispatch = useAppDispatch()
   const online = useOnline()
   const userId = useAppSelector((state) => state.session.user?.id)
@@ -27,14 +27,4 @@ export const useAccountSync = (): void => {
       void changeProfile({ language })
     }
   }, [online, language, accountLanguage, changeProfile])
-
-  useEffect(() => {
-    if (!userId || !online) return
-    device.push
-      ?.register()
-      .then(
-        (phone) => phone && changeProfile({ pushToken: phone.token, pushPlatform: phone.platform }),
-      )
-      .catch(device.reportCrash)
-  }, [userId, online, device, changeProfile])
 }

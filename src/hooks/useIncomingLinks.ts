@@ -1,11 +1,21 @@
 import { useEffect } from "react"
+import { useMarkInboxReadMutation } from "services/api/inbox"
 import { useOpenLink } from "./useOpenLink"
-import { useDevice } from "./useServices"
+import { useServices } from "./useServices"
 
-/** Opens the screen behind a link, a reminder or a push, from a cold start too. */
+/** Navigates to the target of a link, a reminder or a tapped push, including on a cold start. */
 export const useIncomingLinks = (): void => {
-  const device = useDevice()
+  const { device, client } = useServices()
   const openLink = useOpenLink()
+  const [markRead] = useMarkInboxReadMutation()
+
   useEffect(() => device.onLink(openLink), [device, openLink])
-  useEffect(() => device.push?.onOpen(({ link }) => openLink(link)), [device, openLink])
+  useEffect(
+    () =>
+      device.push?.onOpen(({ link }) => {
+        openLink(link)
+        if (client.holdsTokens()) void markRead({ link })
+      }),
+    [device, client, openLink, markRead],
+  )
 }

@@ -2,6 +2,7 @@ import { useAccountSync } from "hooks/useAccountSync"
 import { useIncomingLinks } from "hooks/useIncomingLinks"
 import { useIncomingPushes } from "hooks/useIncomingPushes"
 import { useOfflineReadiness } from "hooks/useOfflineReadiness"
+import { usePushRegistration } from "hooks/usePushRegistration"
 import { useSignInOnExpiry } from "hooks/useSignInOnExpiry"
 import { useInboxWatch } from "screens/inbox/useInboxWatch"
 
@@ -11,6 +12,7 @@ const Background = (): null => {
   useIncomingLinks()
   useIncomingPushes()
   useOfflineReadiness()
+  usePushRegistration()
   useInboxWatch()
   useSignInOnExpiry()
   return null

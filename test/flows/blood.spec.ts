@@ -1,6 +1,6 @@
-import { SECOND } from "@meydan/contracts"
+import { MINUTE, SECOND } from "@meydan/contracts"
 import { expect, test } from "../browser/fixtures.ts"
-import { openNeed } from "../support/blood.ts"
+import { messagesTo, openNeed, postNeed } from "../support/blood.ts"
 
 const HOSPITAL = "Mehmet Akif Ersoy Devlet Hastanesi"
 
@@ -62,6 +62,43 @@ test("a guest who can donate signs in, and goes on to the self-check", async ({
 
   await guest.button("Yes, I am coming").click()
   await expect(guest.text("0532 123 45 67")).toBeVisible()
+})
+
+test("a tapped push opens its request and is marked as read", async ({ phone, server }) => {
+  const { id } = await openNeed(server)
+  await server.jobsDone()
+  const page = await phone({ as: "donor", lang: "en" })
+  await expect(page.button("Notifications, 1 unread")).toBeVisible()
+
+  await page.evaluate((link) => window.phone.tapPush({ title: "", body: "", link }), `blood/${id}`)
+  await expect(page.button("I can donate")).toBeVisible()
+  await page.button("Back").click()
+  await expect(page.button("Notifications")).toBeVisible()
+})
+
+test("a donor who revokes push permission is alerted by e-mail", async ({ phone, server }) => {
+  const countDevices = async () => (await server.query("select from devices")).length
+  const page = await phone({ as: "donor", lang: "en" })
+  await expect.poll(countDevices).toBe(1)
+  await page.change({ pushPermission: "denied" })
+  await page.restart()
+  await expect.poll(countDevices).toBe(0)
+
+  await openNeed(server)
+  expect(await messagesTo(server, await server.as("donor"))).toMatchObject([{ channel: "mail" }])
+})
+
+test("a request that has been pending for 10 minutes shows the duty phone", async ({
+  phone,
+  server,
+}) => {
+  server.deps.town.dutyPhone = "+902860000000"
+  const { id } = await postNeed(server, { owner: await server.as("resident") })
+  server.clock.advance(10 * MINUTE)
+  const page = await phone({ as: "resident", lang: "en", open: `blood/${id}` })
+
+  await page.button("Call 0286 000 00 00").click()
+  expect((await page.handovers())[0].text).toBe("tel:+902860000000")
 })
 
 test.describe("in a town without push", () => {

@@ -13,6 +13,16 @@ export const notificationKindSchema = z.enum([
 ])
 export type NotificationKind = z.infer<typeof notificationKindSchema>
 
+type AlertToggle = "bloodAlerts" | "staffBloodAlerts" | "requestAlerts" | "rewardAlerts"
+
+/** The user setting that enables each kind. A disabled kind goes to the inbox only. */
+export const NOTIFICATION_TOGGLES: Partial<Record<NotificationKind, AlertToggle>> = {
+  blood: "bloodAlerts",
+  staffBlood: "staffBloodAlerts",
+  request: "requestAlerts",
+  reward: "rewardAlerts",
+}
+
 const notificationIdSchema = z.number().int().positive()
 const wordingSchema = z.object({ tr: z.string(), en: z.string() })
 
@@ -36,8 +46,9 @@ export const inboxSummarySchema = z.object({
 })
 export type InboxSummary = z.infer<typeof inboxSummarySchema>
 
+/** Selects the notifications to mark as read. With neither field, all are marked. */
 export const inboxReadingSchema = z.object({
-  /** Without it, everything is marked. */
   id: notificationIdSchema.optional(),
+  link: z.string().max(200).optional(),
 })
 export type InboxReading = z.infer<typeof inboxReadingSchema>

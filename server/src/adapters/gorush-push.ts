@@ -29,17 +29,30 @@ const notificationsOf = (push: Push, iosTopic: string | undefined): object[] =>
     topic: push.platform === "ios" ? iosTopic : undefined,
   }))
 
-type Options = {
-  /** The app's bundle id, which Apple asks for. */
-  iosTopic?: string
-  /** Milliseconds after which a call counts as failed. */
-  patience?: number
+/** With `log.hide_token`, its default, gorush masks this many characters at each end of a token. */
+const MASK_LENGTH = 10
+
+/** Maps each token, in its plain and its masked form, to the plain token. */
+const indexTokens = (batch: Push[]): Map<string, string> => {
+  const mask = "*".repeat(MASK_LENGTH)
+  const index = new Map<string, string>()
+  for (const token of batch.flatMap(({ tokens }) => tokens)) {
+    index.set(token, token)
+    index.set(mask + token.slice(MASK_LENGTH, -MASK_LENGTH) + mask, token)
+  }
+  return index
 }
 
-/** `endpoint` is gorush's `/api/push`. */
-export const gorushPush = (
+type Options = {
+  /** The app's bundle id, which APNs requires as the topic. */
+  iosTopic?: string
+  timeoutMs?: number
+}
+
+/** `endpoint` is the URL of gorush's `/api/push`. */
+export const createGorushGateway = (
   endpoint: string,
-  { iosTopic, patience = 10 * SECOND }: Options = {},
+  { iosTopic, timeoutMs = 10 * SECOND }: Options = {},
 ): PushGateway => ({
   send: async (batch) => {
     const response = await fetch(endpoint, {
@@ -48,17 +61,24 @@ export const gorushPush = (
       body: JSON.stringify({
         notifications: batch.flatMap((push) => notificationsOf(push, iosTopic)),
       }),
-      signal: AbortSignal.timeout(patience),
+      signal: AbortSignal.timeout(timeoutMs),
     })
     if (!response.ok) {
       await response.body?.cancel()
-      throw new Error(`The push gateway answered ${response.status}`)
+      throw new Error(`Push gateway returned HTTP ${response.status}`)
     }
     const { logs } = replySchema.parse(await response.json())
     const failures = logs?.filter(({ type }) => type !== "succeeded-push") ?? []
-    return {
-      dead: failures.filter(({ error }) => DEAD_TOKEN.test(error)).map(({ token }) => token),
-      failed: failures.filter(({ error }) => !DEAD_TOKEN.test(error)).map(({ token }) => token),
+    const dead: string[] = []
+    const failed: string[] = []
+    if (failures.length === 0) return { dead, failed }
+
+    const tokenIndex = indexTokens(batch)
+    for (const failure of failures) {
+      const token = tokenIndex.get(failure.token) ?? failure.token
+      if (DEAD_TOKEN.test(failure.error)) dead.push(token)
+      else failed.push(token)
     }
+    return { dead, failed }
   },
 })

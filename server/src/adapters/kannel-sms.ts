@@ -1,16 +1,24 @@
 import { SECOND } from "@meydan/contracts"
 import type { SmsSender } from "../ports/sms-sender.ts"
 
-/** `endpoint` is a `sendsms` address that already holds `username`, `password` and `from`. */
-export const kannelSms = (endpoint: string): SmsSender => ({
-  send: async ({ to, text }) => {
-    const url = new URL(endpoint)
-    // Without both `coding` and `charset`, Kannel accepts the text and garbles ğ, ı and ş.
-    for (const [name, value] of Object.entries({ to, text, coding: "2", charset: "UTF-8" })) {
-      url.searchParams.set(name, value)
+const TIMEOUT_MS = 10 * SECOND
+
+/** `endpoint` is a `sendsms` URL that already has the `username`, `password` and `from` parameters. */
+export const createKannelSender = (endpoint: string): SmsSender => ({
+  send: async ({ to, text, isLowPriority }) => {
+    const parameters = {
+      to,
+      text,
+      // Without both `coding` and `charset`, Kannel accepts the text but corrupts ğ, ı and ş.
+      coding: "2",
+      charset: "UTF-8",
+      // Kannel orders its outgoing queue by priority, from 3 down to 0.
+      priority: isLowPriority ? "0" : "1",
     }
-    const response = await fetch(url, { signal: AbortSignal.timeout(10 * SECOND) })
+    const url = new URL(endpoint)
+    for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value)
+    const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) })
     await response.body?.cancel()
-    if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`)
+    if (!response.ok) throw new Error(`SMS gateway returned HTTP ${response.status}`)
   },
 })

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@meydan/contracts"
+import { MINUTE, NOTIFICATION_TOGGLES, SECOND } from "@meydan/contracts"
 import { useLanguage } from "hooks/useLanguage"
 import { useDevice } from "hooks/useServices"
 import { useAppDispatch } from "hooks/useStore"
@@ -9,32 +9,34 @@ import { useInboxSummaryQuery } from "services/api/inbox"
 import { refreshEverything } from "store/session/effects"
 import { toastShown } from "store/toast/slice"
 
-const WITHOUT_PUSH = 30 * SECOND
-/** A push can be refused or lost, so the app still asks now and then. */
-const WITH_PUSH = 2 * MINUTE
+const POLL_INTERVAL_MS = 30 * SECOND
+/** A push can be denied or lost, so polling continues at a lower rate. */
+const POLL_INTERVAL_WITH_PUSH_MS = 2 * MINUTE
 
-/** Lets an open app learn of a new notification with no push, and renews what is on screen. */
+/** Polls the inbox. A new notification refetches active queries and, without push, shows a toast. */
 export const useInboxWatch = (): void => {
   const dispatch = useAppDispatch()
   const language = useLanguage()
   const user = useUser()
   const town = useTown()
-  const pushed = useDevice().push !== undefined && town.push
+  const hasPush = useDevice().push !== undefined && town.push
   const { currentData: summary } = useInboxSummaryQuery(undefined, {
     skip: !user,
-    pollingInterval: pushed ? WITH_PUSH : WITHOUT_PUSH,
+    pollingInterval: hasPush ? POLL_INTERVAL_WITH_PUSH_MS : POLL_INTERVAL_MS,
     skipPollingIfUnfocused: true,
   })
-  const newestSeen = useRef<number>(undefined)
+  const latestIdRef = useRef<number>(undefined)
 
   useEffect(() => {
-    const before = newestSeen.current
+    const previousId = latestIdRef.current
     const newest = summary?.newestUnread
-    newestSeen.current = summary && Math.max(before ?? 0, newest?.id ?? 0)
-    if (!newest || before === undefined || newest.id <= before) return
+    latestIdRef.current = summary && Math.max(previousId ?? 0, newest?.id ?? 0)
+    if (!newest || previousId === undefined || newest.id <= previousId) return
 
+    const toggle = NOTIFICATION_TOGGLES[newest.kind]
+    const isKindEnabled = !toggle || user?.[toggle]
     const text = `${newest.title[language]}\n${newest.body[language]}`
-    if (!pushed) dispatch(toastShown({ text, link: newest.link }))
+    if (!hasPush && isKindEnabled) dispatch(toastShown({ text, link: newest.link }))
     dispatch(refreshEverything)
-  }, [summary, pushed, language, dispatch])
+  }, [summary, hasPush, user, language, dispatch])
 }

@@ -1,7 +1,7 @@
 import { DAY } from "@meydan/contracts"
 import { afterAll, beforeEach, expect, test, vi } from "vitest"
 import { startGateway } from "../../../dev/drill/gateway.ts"
-import { gorushPush } from "../../../server/src/adapters/gorush-push.ts"
+import { createGorushGateway } from "../../../server/src/adapters/gorush-push.ts"
 import { donorWithPhone, messagesTo, openNeed, titlesTo } from "../../support/blood.ts"
 import { inParallel } from "../../support/http.ts"
 import { retryNow } from "../../support/queue.ts"
@@ -10,7 +10,9 @@ import { suiteServer } from "../../support/suite.ts"
 const gateway = await startGateway()
 const server = suiteServer({
   settings: { BLOOD_SMS_DAILY_BUDGET: "10", LOG_LEVEL: "silent" },
-  ports: { push: gorushPush(gateway.url, { iosTopic: "org.example.meydan", patience: 2000 }) },
+  ports: {
+    push: createGorushGateway(gateway.url, { iosTopic: "org.example.meydan", timeoutMs: 2000 }),
+  },
 })
 afterAll(gateway.stop)
 
@@ -161,4 +163,14 @@ test("a donor's stop link acts on its button, not when a scanner follows it", as
   expect((await visitor.post(link)).body).toContain("Blood alerts are off")
   expect(await alertsAreOn()).toBe(false)
   expect((await messagesTo(server, owner))[0].text).not.toContain("/stop/")
+})
+
+test("a blood SMS has low priority and a sign-in code does not", async () => {
+  const send = vi.spyOn(server.deps.sms, "send")
+  await donorAt(newNumber())
+  await openNeed(server)
+  await server.jobsDone()
+  await server.guest().post("/auth/code", { address: newNumber() })
+
+  expect(send.mock.calls.map(([sms]) => Boolean(sms.isLowPriority))).toEqual([true, false])
 })

@@ -108,3 +108,27 @@ test("notifications are kept for 90 days", async () => {
   await server.runSchedules("clear-old-notifications")
   expect((await inboxOf(user)).items).toMatchObject([{ link: "recent" }])
 })
+
+test("marking a link as read leaves notifications with other links unread", async () => {
+  const user = await server.user()
+  for (const link of ["a", "b", "a"]) await send(user, { link })
+  await user.post("/notifications/read", { link: "a" })
+
+  const { body: summary } = await user.get("/notifications/summary")
+  expect(summary).toMatchObject({ unread: 1, newestUnread: { link: "b" } })
+})
+
+test("an urgent notification overtakes a backlog of ordinary ones", async () => {
+  const backlogSize = 60
+  const user = await userWithPhone()
+  await server.deps.db.transaction(async (tx) => {
+    for (let index = 0; index < backlogSize; index += 1) {
+      await notify(server.deps, tx, { to: user.id, ...MESSAGE })
+    }
+    await notify(server.deps, tx, { to: user.id, ...MESSAGE, kind: "bloodUpdate", link: "urgent" })
+  })
+
+  const links = (await messagesTo(server, user)).map(({ link }) => link)
+  // Workers run concurrently, so a few ordinary pushes may complete first.
+  expect(links.slice(0, backlogSize / 2)).toContain("urgent")
+})

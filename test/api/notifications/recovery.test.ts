@@ -4,7 +4,7 @@ import { addCrowd } from "../../../dev/drill/crowd.ts"
 import { startGateway } from "../../../dev/drill/gateway.ts"
 import { spawnServer } from "../../../dev/processes.ts"
 import { startDevServer } from "../../../dev/server/start.ts"
-import { gorushPush } from "../../../server/src/adapters/gorush-push.ts"
+import { createGorushGateway } from "../../../server/src/adapters/gorush-push.ts"
 import { systemClock } from "../../../server/src/adapters/system-clock.ts"
 import { openDatabase } from "../../../server/src/db/connect.ts"
 import { alertDonors } from "../../../server/src/features/notifications/index.ts"
@@ -47,7 +47,7 @@ const delivered = () => expect.poll(jobs).toEqual([])
 const startAnother = async (DATABASE_URL = database.url) => {
   const server = await startDevServer({
     settings: { DATABASE_URL, PORT: "0", LOG_LEVEL: "silent" },
-    ports: { push: gorushPush(gateway.url) },
+    ports: { push: createGorushGateway(gateway.url) },
     schedules: [],
   })
   onTestFinished(server.stop)

@@ -1,4 +1,4 @@
-import type { Language, NotificationKind } from "@meydan/contracts"
+import { type Language, NOTIFICATION_TOGGLES, type NotificationKind } from "@meydan/contracts"
 import { and, eq, gt, inArray, notInArray, type SQL, sql } from "drizzle-orm"
 import type { BaseDeps } from "../../core/deps.ts"
 import { devices, users } from "../../db/schema/accounts.ts"
@@ -9,13 +9,13 @@ import {
   type NotificationRow,
 } from "../../db/schema/notifications.ts"
 import type { Push } from "../../ports/push-gateway.ts"
-import { KINDS, RECIPIENTS_PER_BATCH } from "./rules.ts"
+import { RECIPIENTS_PER_BATCH } from "./rules.ts"
 
 export type Recipient = {
   id: string
   language: Language
   /** False if the user has switched this kind off. */
-  wantsIt: boolean
+  isEnabled: boolean
   hasEmail: boolean
   devices: { token: string; platform: Push["platform"] }[]
 }
@@ -29,13 +29,13 @@ export const listeningForAlerts = (now: Date): SQL =>
 const amongDonors = ({ bloodGroups, except }: DonorAudience, now: Date): SQL | undefined =>
   and(listeningForAlerts(now), inArray(users.bloodGroup, bloodGroups), notInArray(users.id, except))
 
-export const wants = (kind: NotificationKind): SQL<boolean> => {
-  const { toggle } = KINDS[kind]
+export const hasKindEnabled = (kind: NotificationKind): SQL<boolean> => {
+  const toggle = NOTIFICATION_TOGGLES[kind]
   return toggle ? sql`${users[toggle]}` : sql`true`
 }
 
 const selectRecipients = (kind: NotificationKind, where: SQL | undefined): SQL => sql`
-  select ${users.id}, ${users.language}, ${wants(kind)} as "wantsIt",
+  select ${users.id}, ${users.language}, ${hasKindEnabled(kind)} as "isEnabled",
     ${users.email} is not null as "hasEmail",
     (select coalesce(json_agg(device), '[]') from (
       select ${devices.token}, ${devices.platform} from ${devices}

@@ -32,5 +32,5 @@ export const composeMail = (deps: Deps, notification: NotificationRow, user: Use
 export const composeSms = (deps: Deps, notification: NotificationRow, user: UserRow): Sms => {
   const { lines } = contentOf(deps, notification, user)
   const heading = `Meydan: ${notification.title[user.language]}`
-  return { to: user.phone ?? "", text: [heading, ...lines].join("\n") }
+  return { to: user.phone ?? "", text: [heading, ...lines].join("\n"), isLowPriority: true }
 }

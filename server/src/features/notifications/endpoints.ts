@@ -7,7 +7,7 @@ import {
 } from "@meydan/contracts"
 import { z } from "zod"
 import { endpoint } from "../../http/endpoint.ts"
-import { listInbox, markRead, summariseInbox } from "./inbox.ts"
+import { listInbox, markNotificationsRead, summariseInbox } from "./inbox.ts"
 import { askToStopAlerts, stopAlerts } from "./stop-page.ts"
 
 const stopLink = {
@@ -47,7 +47,7 @@ export const endpoints = [
       access: "signedIn",
       body: inboxReadingSchema,
     },
-    ({ deps, caller, body }) => markRead(deps, caller, body),
+    ({ deps, caller, body }) => markNotificationsRead(deps, caller, body),
   ),
   endpoint(
     { ...stopLink, method: "get", summary: "The page behind a blood alert's stop link" },

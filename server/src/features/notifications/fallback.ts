@@ -7,10 +7,10 @@ import type { Transaction } from "../../db/connect.ts"
 import { type UserRow, users } from "../../db/schema/accounts.ts"
 import type { NotificationRow } from "../../db/schema/notifications.ts"
 import { defineJob, type JobRun } from "../../jobs/job.ts"
-import { type Recipient, wants } from "./audience.ts"
+import { hasKindEnabled, type Recipient } from "./audience.ts"
 import { composeMail, composeSms } from "./compose.ts"
 import { countOutcomes, findDeliverable } from "./record.ts"
-import { priorityOf, RECIPIENTS_PER_BATCH, smsAllowance } from "./rules.ts"
+import { getJobPriority, RECIPIENTS_PER_BATCH, smsAllowance } from "./rules.ts"
 
 /** With the queue's pauses, about three and a half hours. */
 const MAX_ATTEMPTS = 10
@@ -29,7 +29,7 @@ const deliver = async (
   const [user] = await deps.db
     .select()
     .from(users)
-    .where(and(eq(users.id, userId), wants(notification.kind)))
+    .where(and(eq(users.id, userId), hasKindEnabled(notification.kind)))
   let sent = false
   try {
     if (user) await send(notification, user)
@@ -96,7 +96,7 @@ export const queueFallback = async (
   // Alerts take turns batch by batch, and a word to one family never waits behind them.
   const priority = donors
     ? 2 + Math.floor(notification.recipients / RECIPIENTS_PER_BATCH)
-    : priorityOf(kind)
+    : getJobPriority(kind)
   const options = { priority, maxAttempts: MAX_ATTEMPTS }
 
   const byMail = recipients.filter(({ hasEmail }) => hasEmail)

@@ -49,7 +49,7 @@ export const fanOut = defineJob(
       const lastUserId = batch.at(-1)?.id
       if (!lastUserId) return
 
-      const recipients = batch.filter(({ wantsIt }) => wantsIt)
+      const recipients = batch.filter(({ isEnabled }) => isEnabled)
       // Waiting out a hung gateway batch after batch would hold up everyone's inbox and mail.
       result = result?.gatewayDown
         ? notPushed(recipients)

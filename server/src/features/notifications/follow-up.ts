@@ -11,9 +11,9 @@ import { queueFallback } from "./fallback.ts"
 import { type PushResult, pushTo } from "./push.ts"
 import { countOutcomes, findDeliverable } from "./record.ts"
 import {
-  KINDS,
+  isUrgent,
   pauseAfterAttempt,
-  priorityOf,
+  getJobPriority,
   PUSH_ATTEMPTS,
   PUSH_ATTEMPTS_BEFORE_FALLBACK,
 } from "./rules.ts"
@@ -48,7 +48,7 @@ export const followUp = async (
 
   const { delayed, unreachable } = sortMissed(batch, Boolean(deps.push) && attempt < PUSH_ATTEMPTS)
   const overdue = attempt >= PUSH_ATTEMPTS_BEFORE_FALLBACK ? delayed : []
-  const queued = KINDS[kind].urgent
+  const queued = isUrgent(kind)
     ? await queueFallback(deps, tx, notification, [...unreachable, ...overdue])
     : new Set()
 
@@ -58,11 +58,11 @@ export const followUp = async (
       tx,
       { id, userIds, attempt: attempt + 1 },
       // Behind first attempts, which also write the inbox and start the mail.
-      { priority: priorityOf(kind) + 1, delay: pauseAfterAttempt(attempt) },
+      { priority: getJobPriority(kind) + 1, delay: pauseAfterAttempt(attempt) },
     )
   }
 
-  const givenUpAs = KINDS[kind].urgent && deps.sms ? "overBudget" : "failed"
+  const givenUpAs = isUrgent(kind) && deps.sms ? "overBudget" : "failed"
   await countOutcomes(tx, id, {
     sent: recipients.length - delayed.length - unreachable.length,
     [givenUpAs]: unreachable.filter((one) => !queued.has(one.id)).length,
@@ -76,7 +76,7 @@ export const pushAgain = defineJob(
     const notification = await findDeliverable(deps, id)
     if (!notification) return
     const everyone = await findRecipients(deps, notification.kind, userIds)
-    const recipients = everyone.filter(({ wantsIt }) => wantsIt)
+    const recipients = everyone.filter(({ isEnabled }) => isEnabled)
     const result = await pushTo(deps, notification, recipients)
     await deps.db.transaction(async (tx) => {
       // Whoever left or switched off meanwhile was not told.

@@ -78,16 +78,24 @@ export const summariseInbox = async (
   }
 }
 
-export const markRead = async (
+export const markNotificationsRead = async (
   { db }: Deps,
   caller: Caller,
-  { id }: InboxReading,
+  { id, link }: InboxReading,
 ): Promise<void> => {
-  const chosen = id === undefined ? undefined : eq(inboxEntries.notificationId, id)
   await db
     .update(inboxEntries)
     .set({ read: true })
-    .where(and(eq(inboxEntries.userId, caller.id), not(inboxEntries.read), chosen))
+    .from(notifications)
+    .where(
+      and(
+        itsNotification,
+        eq(inboxEntries.userId, caller.id),
+        not(inboxEntries.read),
+        id === undefined ? undefined : eq(notifications.id, id),
+        link === undefined ? undefined : eq(notifications.link, link),
+      ),
+    )
 }
 
 /** A few at a time, because each takes its inbox entries with it. */

@@ -7,7 +7,7 @@ import { users } from "../../db/schema/accounts.ts"
 import { type DonorAudience, inboxEntries, notifications } from "../../db/schema/notifications.ts"
 import { fanOut } from "./fan-out.ts"
 import { stillTrue } from "./record.ts"
-import { priorityOf } from "./rules.ts"
+import { getJobPriority } from "./rules.ts"
 
 export type Message = {
   kind: NotificationKind
@@ -30,7 +30,7 @@ const write = async (
   const { id } = found(
     await tx.insert(notifications).values(values).returning({ id: notifications.id }),
   )
-  await fanOut.enqueue(tx, { id }, { priority: priorityOf(values.kind) })
+  await fanOut.enqueue(tx, { id }, { priority: getJobPriority(values.kind) })
   return id
 }
 

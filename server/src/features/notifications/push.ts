@@ -2,7 +2,7 @@ import type { Deps } from "../../core/deps.ts"
 import type { NotificationRow } from "../../db/schema/notifications.ts"
 import type { Push } from "../../ports/push-gateway.ts"
 import type { Recipient } from "./audience.ts"
-import { KINDS } from "./rules.ts"
+import { isUrgent } from "./rules.ts"
 
 /** Tokens that are in neither list took the push. */
 export type PushResult = { dead: string[]; failed: string[]; gatewayDown?: boolean }
@@ -18,7 +18,7 @@ const pushesFor = (notification: NotificationRow, recipients: Recipient[]): Push
         title: notification.title[language],
         body: notification.body[language],
         link: notification.link,
-        urgent: KINDS[notification.kind].urgent,
+        urgent: isUrgent(notification.kind),
       }
       push.tokens.push(token)
       pushes.set(key, push)

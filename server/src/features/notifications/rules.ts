@@ -1,24 +1,13 @@
 import { HOUR, type NotificationKind, SECOND } from "@meydan/contracts"
 
-type KindRule = {
-  /** The user's switch. With it off, the notification only stands in the inbox. */
-  toggle?: "bloodAlerts" | "staffBloodAlerts" | "requestAlerts" | "rewardAlerts"
-  /** Goes first, and by e-mail or SMS to those whom push cannot reach. */
-  urgent: boolean
-}
+const URGENT_KINDS: NotificationKind[] = ["blood", "bloodUpdate", "staffBlood"]
 
-export const KINDS: Record<NotificationKind, KindRule> = {
-  blood: { toggle: "bloodAlerts", urgent: true },
-  bloodUpdate: { urgent: true },
-  staffBlood: { toggle: "staffBloodAlerts", urgent: true },
-  request: { toggle: "requestAlerts", urgent: false },
-  reward: { toggle: "rewardAlerts", urgent: false },
-  operations: { urgent: false },
-}
+/** Urgent kinds are delivered first, and fall back to e-mail or SMS when push fails. */
+export const isUrgent = (kind: NotificationKind): boolean => URGENT_KINDS.includes(kind)
 
 export const RECIPIENTS_PER_BATCH = 1000
 
-export const priorityOf = (kind: NotificationKind): number => (KINDS[kind].urgent ? -10 : 0)
+export const getJobPriority = (kind: NotificationKind): number => (isUrgent(kind) ? -10 : 0)
 
 /** With the pauses below, about a minute. */
 export const PUSH_ATTEMPTS_BEFORE_FALLBACK = 6
