@@ -13,7 +13,7 @@ export const award = ({ deps }, user, amount, entry = {}) =>
       amount,
       reason: "task",
       cause: randomUUID(),
-      label: { tr: "Görev: Deneme", en: "Task: Trial" },
+      label: { tr: "Deneme", en: "Trial" },
       ...entry,
     }),
   )

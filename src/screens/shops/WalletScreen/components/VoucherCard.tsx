@@ -28,14 +28,15 @@ const VoucherCard = ({ voucher, now }: { voucher: Voucher; now: number }): React
   const format = useFormat()
   const { shop, expiresAt, redeemedAt } = voucher
   const status = voucherStatusAt(voucher, now)
-  const usable = status === "issued"
-  const left = epochOf(expiresAt) - now
+  // Uses the server's status, so a wrong device clock cannot hide a valid code while offline.
+  const isUsable = voucher.status === "issued"
+  const remainingMs = epochOf(expiresAt) - now
 
   const pills: Record<VoucherStatus, ComponentProps<typeof StatusPill>> = {
     issued: {
       icon: Hourglass,
-      tone: left > VOUCHER_LAST_CALL ? "success" : "warning",
-      label: t("shops_time_left", { time: format.duration(left / SECOND) }),
+      tone: remainingMs > VOUCHER_LAST_CALL ? "success" : "warning",
+      label: t("shops_time_left", { time: format.duration(remainingMs / SECOND) }),
     },
     redeemed: { icon: Check, tone: "success", label: t("shops_voucher_redeemed") },
     expired: { label: t("shops_voucher_expired") },
@@ -44,10 +45,10 @@ const VoucherCard = ({ voucher, now }: { voucher: Voucher; now: number }): React
 
   return (
     <View
-      style={usable ? shadows.card : undefined}
+      style={isUsable ? shadows.card : undefined}
       className={clsx(
         "gap-3 rounded-raised border border-hairline p-[15px]",
-        usable ? "bg-surface" : "bg-canvas",
+        isUsable ? "bg-surface" : "bg-canvas",
       )}
     >
       <Tap
@@ -59,11 +60,11 @@ const VoucherCard = ({ voucher, now }: { voucher: Voucher; now: number }): React
         <View className="min-w-[7rem] flex-1 gap-1">
           <AppText variant="row">{format.content(voucher.title, voucher.titleEn)}</AppText>
           <AppText variant="caption" tone="muted">
-            {[shop.name ?? t("shops_unnamed"), usable && shop.address].filter(Boolean).join("\n")}
+            {[shop.name ?? t("shops_unnamed"), isUsable && shop.address].filter(Boolean).join("\n")}
           </AppText>
         </View>
       </Tap>
-      {usable && (
+      {isUsable && (
         <>
           <ShownCode label={t("shops_code")} code={voucher.code} />
           <AppText variant="secondary">
