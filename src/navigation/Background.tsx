@@ -5,6 +5,7 @@ import { useOfflineReadiness } from "hooks/useOfflineReadiness"
 import { usePushRegistration } from "hooks/usePushRegistration"
 import { useSignInOnExpiry } from "hooks/useSignInOnExpiry"
 import { useInboxWatch } from "screens/inbox/useInboxWatch"
+import { useStreakReminder } from "screens/rewards/useStreakReminder"
 
 /** Work that belongs to no one screen. It is a component so that it re-renders nothing else. */
 const Background = (): null => {
@@ -14,6 +15,7 @@ const Background = (): null => {
   useOfflineReadiness()
   usePushRegistration()
   useInboxWatch()
+  useStreakReminder()
   useSignInOnExpiry()
   return null
 }

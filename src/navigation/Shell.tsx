@@ -7,6 +7,7 @@ import {
 import Toast from "components/Toast/Toast"
 import { OpenLinkContext } from "hooks/useOpenLink"
 import { type ReactElement, useCallback, useState } from "react"
+import AchievementNotifier from "screens/rewards/components/AchievementNotifier"
 import EarningCelebration from "screens/rewards/components/EarningCelebration"
 import { colors } from "theme"
 import Background from "./Background"
@@ -43,6 +44,7 @@ const Shell = (): ReactElement => {
           <RootNavigator />
         </BottomSheetModalProvider>
         <EarningCelebration />
+        <AchievementNotifier />
         <Toast />
         {ready && <Background />}
       </OpenLinkContext>

@@ -5,6 +5,7 @@ import { draftsSlice } from "./drafts/slice"
 import { offlineSlice } from "./offline/slice"
 import { persisted } from "./persistence"
 import { positionSlice } from "./position/slice"
+import { rewardsSlice } from "./rewards/slice"
 import { riderSlice } from "./rider/slice"
 import { sessionSlice } from "./session/slice"
 import { settingsSlice } from "./settings/slice"
@@ -20,6 +21,7 @@ export const createRootReducer = (device: Device) =>
     settings: persisted(device, settingsSlice),
     offline: persisted(device, offlineSlice),
     drafts: persisted(device, draftsSlice),
+    rewards: persisted(device, rewardsSlice),
     rider: persisted(device, riderSlice),
     stories: persisted(device, storiesSlice),
   })

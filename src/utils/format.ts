@@ -44,6 +44,10 @@ export type Format = {
 
 export const dateLocales = { tr, en: enGB }
 
+/** Applies the Turkish `i` to `İ` mapping without depending on the engine's locale data. */
+export const toLocaleUpperCase = (language: Language, text: string): string =>
+  (language === "tr" ? text.replace(/i/g, "İ") : text).toUpperCase()
+
 export const createFormat = (language: Language, time: TownTime): Format => {
   const t = i18n.getFixedT(language)
   const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 })
@@ -77,7 +81,7 @@ export const createFormat = (language: Language, time: TownTime): Format => {
       metres < 995 ? `${Math.round(metres / 10) * 10} m` : `${numbers.format(metres / 1000)} km`,
     number: (value) => numbers.format(value),
     phone: (e164) => e164.replace(/^\+90(\d{3})(\d{3})(\d{2})(\d{2})$/, "0$1 $2 $3 $4"),
-    capitals: (text) => (language === "tr" ? text.replace(/i/g, "İ") : text).toUpperCase(),
+    capitals: (text) => toLocaleUpperCase(language, text),
     content: (turkish, english) => inLanguage(language, turkish, english),
   }
 }

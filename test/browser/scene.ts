@@ -4,7 +4,7 @@ import { saveContactSheet } from "./contact-sheet.ts"
 import { expect, startTown, test } from "./fixtures.ts"
 import { openPhone } from "./phone.ts"
 
-const wordsIn = (lang) => {
+export const wordsIn = (lang) => {
   const dir = new URL(`../../src/locales/${lang}/`, import.meta.url)
   const files = readdirSync(dir).filter((file) => file.endsWith(".json"))
   const words = Object.assign(

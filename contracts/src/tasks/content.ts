@@ -18,12 +18,12 @@ const questionContentSchema = z
       .array(z.object({ text: typedText(1, 80), textEn: optionalText(80) }))
       .min(QUIZ_OPTIONS.min)
       .max(QUIZ_OPTIONS.max),
-    /** The right option, counted from 0. */
-    answer: z.number().int().min(0),
+    /** Zero-based index of the correct option. */
+    answer: z.number().int(),
     explanation: typedText(1, 400),
     explanationEn: optionalText(400),
   })
-  .refine(({ answer, options }) => answer < options.length, {
+  .refine(({ answer, options }) => answer >= 0 && answer < options.length, {
     path: ["answer"],
     ...saying({ tr: "Doğru seçeneği işaretleyin.", en: "Mark the right option." }),
   })

@@ -3,14 +3,12 @@ import type { ReactElement } from "react"
 import type { Control, FieldValues, Path } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-/** The fields of a form that have an English twin: `title` beside `titleEn`. */
-type Translated<Input> = {
-  [Name in keyof Input & string]: `${Name}En` extends keyof Input ? Name : never
-}[keyof Input & string]
+/** The field paths that have an `En` counterpart, such as `title` for `titleEn`. */
+type BilingualFieldName<Names> = Names extends `${infer Name}En` ? Name : never
 
 type Props<Input extends FieldValues, Output> = {
   control: Control<Input, unknown, Output>
-  name: Translated<Input>
+  name: BilingualFieldName<Path<Input>>
   label: string
   /** The Turkish text may be left out too. */
   optional?: boolean

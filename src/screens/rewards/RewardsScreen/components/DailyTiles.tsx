@@ -1,27 +1,36 @@
 import { DAILY_GAME_POINTS, type Standing } from "@meydan/contracts"
+import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText/AppText"
+import Tap from "components/Tap/Tap"
 import Flame from "lucide-react-native/icons/flame"
 import Gamepad from "lucide-react-native/icons/gamepad-2"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { getStreakHintKey } from "screens/rewards/getStreakHintKey"
 import { colors } from "theme"
 
-type TileProps = { icon: ReactElement; figure: string; caption: string }
+type TileProps = { icon: ReactElement; value: string; caption: string }
 
-const Tile = ({ icon, figure, caption }: TileProps): ReactElement => (
-  <View accessible className="min-w-[8rem] flex-1 gap-1 rounded-card border border-hairline p-3">
-    <View className="flex-row items-center gap-1.5">
-      {icon}
-      <AppText variant="row" className="shrink">
-        {figure}
+const Tile = ({ icon, value, caption }: TileProps): ReactElement => {
+  const navigation = useNavigation()
+  return (
+    <Tap
+      onPress={() => navigation.navigate("Games")}
+      className="min-w-[8rem] flex-1 gap-1 rounded-card border border-hairline p-3"
+    >
+      <View className="flex-row items-center gap-1.5">
+        {icon}
+        <AppText variant="row" className="shrink">
+          {value}
+        </AppText>
+      </View>
+      <AppText variant="caption" tone="muted">
+        {caption}
       </AppText>
-    </View>
-    <AppText variant="caption" tone="muted">
-      {caption}
-    </AppText>
-  </View>
-)
+    </Tap>
+  )
+}
 
 const DailyTiles = ({
   standing: { streak, gamePointsToday },
@@ -29,7 +38,6 @@ const DailyTiles = ({
   standing: Standing
 }): ReactElement => {
   const { t } = useTranslation()
-  const nudge = streak.days > 0 ? "rewards_streak_keep" : "rewards_streak_start"
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <Tile
@@ -40,12 +48,12 @@ const DailyTiles = ({
             fill={streak.countedToday ? colors.accent : "none"}
           />
         }
-        figure={t("rewards_days", { count: streak.days })}
-        caption={t(streak.countedToday ? "rewards_streak_kept" : nudge)}
+        value={t("rewards_days", { count: streak.days })}
+        caption={t(getStreakHintKey(streak))}
       />
       <Tile
         icon={<Gamepad size={20} color={colors.accent} />}
-        figure={`${gamePointsToday} / ${DAILY_GAME_POINTS}`}
+        value={`${gamePointsToday} / ${DAILY_GAME_POINTS}`}
         caption={t("rewards_games_today")}
       />
     </View>

@@ -1,0 +1,35 @@
+import { type GameRound, WORD_SCORES, WORD_TRIES, type WordBoard } from "@meydan/contracts"
+import AppText from "components/AppText/AppText"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import RoundLayout from "screens/games/components/RoundLayout"
+import LetterKeyboard from "./LetterKeyboard"
+import { useGuessInput } from "./useGuessInput"
+import WordGrid from "./WordGrid"
+
+type Props = { round: GameRound; board: WordBoard }
+
+const WordGame = ({ round, board }: Props): ReactElement => {
+  const { t } = useTranslation()
+  const input = useGuessInput(round, board)
+  const attempt = board.guesses.length + (round.result ? 0 : 1)
+
+  return (
+    <RoundLayout round={round} layout="fixed">
+      <AppText
+        aria-live="polite"
+        variant="secondary"
+        weight={600}
+        tone={input.errorMessage ? "accent" : "muted"}
+        className="px-4 py-2.5 text-center"
+      >
+        {input.errorMessage ??
+          t("games_word_attempt", { attempt, tries: WORD_TRIES, score: WORD_SCORES[attempt - 1] })}
+      </AppText>
+      <WordGrid board={board} draftWord={input.word} rejectionCount={input.rejectionCount} />
+      <LetterKeyboard board={board} input={input} />
+    </RoundLayout>
+  )
+}
+
+export default WordGame

@@ -1,0 +1,1 @@
+export const getOptionLetter = (index: number): string => "ABCD".charAt(index)
