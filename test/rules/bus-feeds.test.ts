@@ -49,6 +49,17 @@ describe("a JSON feed", () => {
     expect((await readJson({ araclar: null }, { list: "araclar" })).vehicles).toEqual([])
   })
 
+  test("a grouped vehicle inherits the line of its group", async () => {
+    const response = { hatlar: [{ hat: "Ç3", araclar: [BUS] }] }
+    const { vehicles } = await readJson(response, { list: "hatlar.*.araclar", line: "hat" })
+    expect(vehicles).toMatchObject([{ vehicleId: "17 AB 123", line: "Ç3" }])
+  })
+
+  test("a list encoded as a JSON string is parsed", async () => {
+    const { vehicles } = await readJson({ d: JSON.stringify([BUS]) }, { list: "d" })
+    expect(vehicles).toMatchObject([{ vehicleId: "17 AB 123" }])
+  })
+
   const AT = Date.parse("2026-03-17T23:59:30+03:00")
 
   test.each([

@@ -110,6 +110,26 @@ describe("rows", () => {
     expect(patternsByLine.get("70003").map(({ direction }) => direction)).toEqual([0, 1])
   })
 
+  test("integer flags exported as floats are parsed", async () => {
+    const { services } = await read({ calendar: [{ ...TABLES.calendar[0], monday: "1.0" }] })
+    expect(services[0].weekly[0].weekdays).toContain(1)
+  })
+
+  test.each([
+    [
+      "an invalid weekday flag",
+      { calendar: [{ ...TABLES.calendar[0], monday: "yes" }] },
+      /weekday flag.*: 1 \("daily"\)/,
+    ],
+    [
+      "a blank stop_name",
+      { stops: TABLES.stops.with(0, { ...TABLES.stops[0], stop_name: "" }) },
+      /blank stop_name.*: 1 \("E0"\)/,
+    ],
+  ])("%s is listed in the import report", async (_case, changes, expected) => {
+    expect((await read(changes)).said).toMatch(expected)
+  })
+
   test("calendar dates add and remove days, and a day counts from noon less twelve hours", async () => {
     const timetable = await read({
       calendar_dates: [

@@ -1,7 +1,7 @@
 import type { Deps } from "../../core/deps.ts"
 import type { VehicleFeed } from "../../ports/vehicle-feed.ts"
 import { gtfsRealtimeFeed, withTripUpdates } from "./gtfs-realtime.ts"
-import { mappedJsonFeed } from "./mapped-json.ts"
+import { createMappedJsonFeed } from "./mapped-json.ts"
 
 /** JSON when there is a mapping file, and GTFS-Realtime otherwise. */
 export const busFeedAt = (
@@ -9,7 +9,7 @@ export const busFeedAt = (
   mappingPath: string | undefined,
   deps: Pick<Deps, "town" | "clock">,
 ): VehicleFeed =>
-  mappingPath ? mappedJsonFeed(address, mappingPath, deps) : gtfsRealtimeFeed(address)
+  mappingPath ? createMappedJsonFeed(address, mappingPath, deps) : gtfsRealtimeFeed(address)
 
 type Settings = { BUS_FEED_URL?: string; BUS_FEED_MAPPING?: string; BUS_TRIP_UPDATES_URL?: string }
 

@@ -9,6 +9,9 @@ import {
 } from "../../ports/vehicle-feed.ts"
 import { download } from "./download.ts"
 import { isTimeFormat, readFeedTime } from "./feed-time.ts"
+import { findEntries, getNumber, getText, isObject, parseJson } from "./json-path.ts"
+
+const MAX_FIELD_NAMES_IN_ERROR = 30
 
 /** Field names joined by dots. */
 const pathSchema = z.string().transform((path) => path.split(".").filter(Boolean))
@@ -29,74 +32,60 @@ const mappingSchema = z.strictObject({
   timeZone: timeZoneSchema.optional(),
 })
 
-const isContainer = (value: unknown): value is Record<string, unknown> =>
-  typeof value === "object" && value !== null
-
-/** The entries at `path`, where `*` stands for every member. Undefined if it leads to no list. */
-const entriesAt = (value: unknown, [step, ...rest]: string[]): unknown[] | undefined => {
-  if (value === null && step === undefined) return []
-  if (!isContainer(value)) return undefined
-  if (step === undefined) return Object.values(value)
-  if (step !== "*") return entriesAt(value[step], rest)
-  return Object.values(value).flatMap((member) => entriesAt(member, rest) ?? [])
-}
-
-const textAt = (entry: unknown, path: string[] | undefined): string | undefined => {
-  const value = path?.reduce((inner, step) => (isContainer(inner) ? inner[step] : undefined), entry)
-  if (typeof value !== "string" && typeof value !== "number") return undefined
-  return String(value).trim() || undefined
-}
-
-const numberAt = (entry: unknown, path: string[] | undefined): number =>
-  Number(textAt(entry, path)?.replace(",", "."))
-
-const listIn = (bytes: Buffer, path: string[]): unknown[] => {
-  let document: unknown
-  try {
-    document = JSON.parse(new TextDecoder().decode(bytes))
-  } catch {
-    throw new UnreadableFeedError("The answer is not JSON")
+const parseEntries = (body: Buffer, listPath: string[]): unknown[] => {
+  const document = parseJson(new TextDecoder().decode(body))
+  if (document === undefined) throw new UnreadableFeedError("The response body is not JSON")
+  const entries = findEntries(document, listPath)
+  if (!entries) {
+    throw new UnreadableFeedError(`The response has no list at "${listPath.join(".")}"`)
   }
-  const entries = entriesAt(document, path)
-  if (!entries) throw new UnreadableFeedError(`The answer has no list at "${path.join(".")}"`)
   return entries
 }
 
-const misfit = ([first]: unknown[]): UnreadableFeedError =>
-  new UnreadableFeedError(
-    `No entry has the id, position and time that the mapping describes. The first has these fields: ${
-      isContainer(first) ? Object.keys(first).slice(0, 30).join(", ") : "none"
-    }`,
+const createMismatchError = (firstEntry: unknown): UnreadableFeedError => {
+  const fieldNames = isObject(firstEntry) ? Object.keys(firstEntry) : ["none"]
+  return new UnreadableFeedError(
+    "No entry has valid values at the mapping's vehicleId, lat, lng and time paths. " +
+      `The first entry has these fields: ${fieldNames.slice(0, MAX_FIELD_NAMES_IN_ERROR).join(", ")}`,
   )
+}
 
-/** Any JSON list of positions, read as the file at `mappingPath` describes. */
-export const mappedJsonFeed = (
-  address: string,
+/** Reads a JSON list of vehicle positions, using the field mapping in the file at `mappingPath`. */
+export const createMappedJsonFeed = (
+  url: string,
   mappingPath: string,
   { town, clock }: Pick<BaseDeps, "town" | "clock">,
 ): VehicleFeed => {
   const mapping = readJsonFile(mappingPath, mappingSchema)
   const timeZone = mapping.timeZone ?? town.timeZone
 
-  const reportOf = (entry: unknown): VehicleReport | undefined => {
-    const vehicleId = textAt(entry, mapping.vehicleId)
-    const [lat, lng] = [numberAt(entry, mapping.lat), numberAt(entry, mapping.lng)]
-    const time = textAt(entry, mapping.time)
+  const parseReport = (entry: unknown): VehicleReport | undefined => {
+    const vehicleId = getText(entry, mapping.vehicleId)
+    const lat = getNumber(entry, mapping.lat)
+    const lng = getNumber(entry, mapping.lng)
+    const time = getText(entry, mapping.time)
     const at = time ? readFeedTime(time, mapping.timeFormat, timeZone, clock.now()) : undefined
     if (!vehicleId || [lat, lng, at].some(Number.isNaN)) return undefined
-    const [line, tripId] = [textAt(entry, mapping.line), textAt(entry, mapping.tripId)]
-    return { vehicleId, lat, lng, at, line, tripId, bearing: numberAt(entry, mapping.bearing) }
+    return {
+      vehicleId,
+      lat,
+      lng,
+      at,
+      line: getText(entry, mapping.line),
+      tripId: getText(entry, mapping.tripId),
+      bearing: getNumber(entry, mapping.bearing),
+    }
   }
 
   return {
     read: async (signal) => {
-      const entries = listIn(await download(address, signal), mapping.list)
+      const entries = parseEntries(await download(url, signal), mapping.list)
       const vehicles: VehicleReport[] = []
       await eachInSlices(entries, (entry) => {
-        const report = reportOf(entry)
+        const report = parseReport(entry)
         if (report) vehicles.push(report)
       })
-      if (entries.length > 0 && vehicles.length === 0) throw misfit(entries)
+      if (entries.length > 0 && vehicles.length === 0) throw createMismatchError(entries[0])
       return { vehicles, malformed: entries.length - vehicles.length }
     },
   }

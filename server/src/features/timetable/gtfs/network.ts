@@ -21,6 +21,7 @@ export const readStops = async ({ eachRow, report }: Archive): Promise<Map<strin
     if (Number(row("location_type")) > 0) return report.skipped("stations and their parts", id)
     if (!isUsableId(id) || !point) return report.skipped("stops with no usable id or position", id)
     if (stops.has(id)) return report.skipped("stops whose id is repeated", id)
+    if (!row("stop_name")) report.repaired("stops with a blank stop_name, by using stop_id", id)
     stops.set(id, { id, name: row("stop_name") || id, ...point })
   })
   return stops

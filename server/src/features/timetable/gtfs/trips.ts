@@ -45,7 +45,7 @@ export const readTrips = async (
       id,
       line,
       serviceId,
-      direction: ([0, 1] as const).find((value) => String(value) === row("direction_id")),
+      direction: ([0, 1] as const).find((value) => value === numberIn(row("direction_id"))),
       headsign: row("trip_headsign"),
       shapeId: row("shape_id"),
       blockId: row("block_id") || undefined,
@@ -71,9 +71,9 @@ export const readCalls = async (
       stop,
       arrival: timeIn(row("arrival_time")),
       departure: timeIn(row("departure_time")),
-      boards: row("pickup_type") !== "1",
-      alights: row("drop_off_type") !== "1",
-      timingPoint: row("timepoint") === "1",
+      boards: numberIn(row("pickup_type")) !== 1,
+      alights: numberIn(row("drop_off_type")) !== 1,
+      timingPoint: numberIn(row("timepoint")) === 1,
     })
   })
   for (const [tripId, calls] of callsByTrip) {
