@@ -46,6 +46,21 @@ describe("by the timetable", () => {
     expect(nextBusesAt(server.deps, "CARSI")).toEqual(boards.toReversed())
     expect((await town.get("/stops/removed/arrivals")).status).toBe(404)
   })
+
+  test("a busy stop's board includes the next departure of an infrequent line", async () => {
+    const tables = busTown()
+    await town.load({
+      ...tables,
+      trips: tables.trips.map((trip) =>
+        trip.trip_id === "east-10:40" ? { ...trip, route_id: "70009" } : trip,
+      ),
+      frequencies: [
+        { trip_id: "east-10:00", start_time: "10:00:00", end_time: "10:30:00", headway_secs: 60 },
+      ],
+    })
+    const [stopBoard] = await read("/arrivals?stopIds=E1")
+    expect(stopBoard.arrivals.map(({ line }) => line.name)).toEqual([...Array(12).fill("Ç3"), "Ç9"])
+  })
 })
 
 describe("with a live bus", () => {
@@ -119,6 +134,20 @@ describe("with a live bus", () => {
     })
     expect(await board("W1")).toEqual(["live", "10:36", "10:56"])
     expect(await liveAt("E3")).toEqual([])
+  })
+
+  test("on a line with no scheduled trip today, it is still predicted", async () => {
+    const tables = busTown()
+    const tomorrow = shiftDay(town.day, 1).replaceAll("-", "")
+    await town.load({
+      ...tables,
+      trips: tables.trips.map((trip) =>
+        trip.route_id === "70003" ? { ...trip, service_id: "tomorrow" } : trip,
+      ),
+      calendar_dates: [{ service_id: "tomorrow", date: tomorrow, exception_type: 1 }],
+    })
+    await drive(stretch(150, 750), { routeId: "Ç3" })
+    expect(await arrivals("E3")).toMatchObject([{ live: true, headsign: "Kampüs", stopsAway: 2 }])
   })
 
   test("after the calendar has run out it is still predicted, and riders are told", async () => {

@@ -109,13 +109,13 @@ describe("a feed that fails", () => {
     ["no times", () => undefined],
     ["ever fresh times", () => server.clock.now()],
   ])(
-    "buses unmoved for 10 minutes with %s grey, go, and leave the banner",
-    async (_case, timeOf) => {
+    "vehicles unmoved for 10 minutes with %s become stale, then the feed is down",
+    async (_case, getTimestamp) => {
       const start = server.clock.now()
       const seen = new Set()
-      for (let minute = 0; minute <= 11; minute += 1) {
+      for (let minute = 0; minute <= 10; minute += 1) {
         server.clock.set(after(start, minute * MINUTE))
-        const trip = { tripId: "east-10:20", at: timeOf(start) }
+        const trip = { tripId: "east-10:20", at: getTimestamp(start) }
         await show(...["1", "2", "3"].map((id) => busEntity(id, spot(0), trip)))
         const { status, body } = await get("/buses/vehicles")
         seen.add(status === 200 ? freshnessOf(body[0].timestamp, server.clock.now()) : status)

@@ -9,8 +9,8 @@ const FARTHEST_FROM_STOPS_METRES = 20_000
 const CLOCK_SLACK = MINUTE
 const UNKNOWN_LINES_NAMED = 20
 
-/** One or two buses may stand for long. When a whole fleet does, its fresh times are not believed. */
-const STANDSTILL = { buses: 3, believedFor: 5 * MINUTE }
+/** A feed counts as frozen when it lists at least `minVehicles` and none has moved for `timeoutMs`. */
+const FROZEN_FEED = { minVehicles: 3, timeoutMs: 4 * MINUTE }
 
 /** A report that has been checked and completed. */
 export type Sighting = Point & {
@@ -80,12 +80,12 @@ const sightingOf = (
   }
 }
 
-/** Some feeds go on stamping the current time on positions that no longer change. */
-const distrustStandstill = (sightings: Sighting[]): void => {
-  if (sightings.length < STANDSTILL.buses) return
+/** Some frozen feeds keep reporting the current time. Capping the timestamps lets them expire. */
+const capFrozenTimestamps = (sightings: Sighting[]): void => {
+  if (sightings.length < FROZEN_FEED.minVehicles) return
   const lastMove = sightings.reduce((latest, { movedAt }) => Math.max(latest, movedAt), 0)
   for (const sighting of sightings) {
-    sighting.at = Math.min(sighting.at, lastMove + STANDSTILL.believedFor)
+    sighting.at = Math.min(sighting.at, lastMove + FROZEN_FEED.timeoutMs)
   }
 }
 
@@ -102,7 +102,7 @@ export const cleanReading = async (
     const twin = sightings.get(report.vehicleId)
     if (!twin || twin.at < sighting.at) sightings.set(report.vehicleId, sighting)
   })
-  distrustStandstill([...sightings.values()])
+  capFrozenTimestamps([...sightings.values()])
   return { sightings, dropped: malformed + vehicles.length - sightings.size }
 }
 

@@ -1,4 +1,4 @@
-import { fold, matchesSearch, type StopBoard } from "@meydan/contracts"
+import { type Arrival, fold, matchesSearch, type StopBoard } from "@meydan/contracts"
 import type { Deps } from "../../../core/deps.ts"
 import type { Stop } from "../../timetable/index.ts"
 import { derived } from "../derived.ts"
@@ -6,19 +6,30 @@ import { presentStop } from "../network/present.ts"
 import { arrivalsIn } from "./arrivals.ts"
 import { currentSnapshot, type Snapshot } from "./snapshot.ts"
 
-const ARRIVALS_ON_A_BOARD = 12
+const SOONEST_ARRIVAL_COUNT = 12
 const STOPS_FOR_A_NAME = 4
 
-const boardsIn = derived((snapshot: Snapshot) =>
+/** Keeps the soonest arrivals plus the first of each line and headsign, so that no line is omitted. */
+const limitArrivals = (arrivals: Arrival[]): Arrival[] =>
+  arrivals.filter(
+    ({ lineId, headsign }, index) =>
+      index < SOONEST_ARRIVAL_COUNT ||
+      index ===
+        arrivals.findIndex((other) => other.lineId === lineId && other.headsign === headsign),
+  )
+
+const getBoardCache = derived((snapshot: Snapshot) =>
   derived((stop: Stop): StopBoard => ({
     stop: presentStop(snapshot.timetable, stop),
-    arrivals: arrivalsIn(snapshot)(stop).slice(0, ARRIVALS_ON_A_BOARD),
+    arrivals: limitArrivals(arrivalsIn(snapshot)(stop)),
   })),
 )
 
 export const stopBoards = (deps: Deps, stopIds: string[]): StopBoard[] => {
   const snapshot = currentSnapshot(deps)
-  return stopIds.flatMap((id) => snapshot.timetable.stops.get(id) ?? []).map(boardsIn(snapshot))
+  return stopIds
+    .flatMap((id) => snapshot.timetable.stops.get(id) ?? [])
+    .map(getBoardCache(snapshot))
 }
 
 /** The next buses at the stops that best fit a name, such as both sides of one street. */
@@ -33,5 +44,5 @@ export const nextBusesAt = (deps: Deps, stopName: string): StopBoard[] => {
   return (exact.length > 0 ? exact : fitting)
     .sort((a, b) => a.name.length - b.name.length)
     .slice(0, STOPS_FOR_A_NAME)
-    .map(boardsIn(snapshot))
+    .map(getBoardCache(snapshot))
 }
