@@ -1,8 +1,8 @@
 import { z } from "zod"
-import { daySchema, idSchema, optionalText, saying, typedText } from "../core/index.ts"
+import { type Day, daySchema, idSchema, optionalText, saying, typedText } from "../core/index.ts"
 import { transitIdSchema } from "./network.ts"
 
-export const BUS_NOTICE_LIMITS = { title: 80, body: 500, subjects: 100 }
+const BUS_NOTICE_LIMITS = { title: 80, body: 500, subjects: 100 }
 
 const subjectsSchema = z.array(transitIdSchema).max(BUS_NOTICE_LIMITS.subjects).default([])
 
@@ -40,6 +40,14 @@ export const busNoticeSchema = z.object({
   lastDay: daySchema,
 })
 export type BusNotice = z.infer<typeof busNoticeSchema>
+
+export const getNoticeStatus = (
+  { firstDay, lastDay }: BusNotice,
+  today: Day,
+): "scheduled" | "active" | "expired" => {
+  if (today < firstDay) return "scheduled"
+  return today > lastDay ? "expired" : "active"
+}
 
 /** Whether a rider who is looking at these lines and stops should see the notice. */
 export const noticeConcerns = (

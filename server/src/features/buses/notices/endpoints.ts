@@ -7,7 +7,7 @@ import {
 } from "@meydan/contracts"
 import { z } from "zod"
 import { endpoint } from "../../../http/endpoint.ts"
-import { listNotices, noticesInForce, readNotice } from "./read.ts"
+import { listNotices, getActiveNotices, readNotice } from "./read.ts"
 import { changeNotice, createNotice, deleteNotice } from "./write.ts"
 
 export const noticeEndpoints = [
@@ -19,7 +19,7 @@ export const noticeEndpoints = [
       access: "public",
       reply: z.array(busNoticeSchema),
     },
-    ({ deps }) => noticesInForce(deps),
+    ({ deps }) => getActiveNotices(deps),
   ),
   endpoint(
     {

@@ -1,4 +1,4 @@
-import type { BusNotice, Page, PageQuery } from "@meydan/contracts"
+import { type BusNotice, getNoticeStatus, type Page, type PageQuery } from "@meydan/contracts"
 import { desc, eq, gte } from "drizzle-orm"
 import pLimit from "p-limit"
 import { type Deps, perServer } from "../../../core/deps.ts"
@@ -20,12 +20,10 @@ export const refreshNotices = (deps: Deps): Promise<void> =>
     memory(deps).notOver = rows.map(presentNotice)
   })
 
-/** From memory, like everything else that riders read. */
-export const noticesInForce = (deps: Deps): BusNotice[] => {
+/** Reads the in-memory cache, so it never queries the database. */
+export const getActiveNotices = (deps: Deps): BusNotice[] => {
   const today = deps.town.time.dayOf(deps.clock.now())
-  return memory(deps).notOver.filter(
-    ({ firstDay, lastDay }) => firstDay <= today && today <= lastDay,
-  )
+  return memory(deps).notOver.filter((notice) => getNoticeStatus(notice, today) === "active")
 }
 
 export const listNotices = async ({ db }: Deps, query: PageQuery): Promise<Page<BusNotice>> => {

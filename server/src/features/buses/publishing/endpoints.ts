@@ -3,7 +3,7 @@ import type { Deps } from "../../../core/deps.ts"
 import { type Endpoint, endpoint } from "../../../http/endpoint.ts"
 import { derived } from "../derived.ts"
 import { currentSnapshot, requireLiveSnapshot, type Snapshot } from "../live/snapshot.ts"
-import { noticesInForce } from "../notices/read.ts"
+import { getActiveNotices } from "../notices/read.ts"
 import { alertEntity, inSeconds, positionEntities, tripUpdateEntities } from "./entities.ts"
 
 const { FeedHeader, FeedMessage } = bindings.transit_realtime
@@ -43,7 +43,7 @@ export const publishingEndpoints = [
   published("trip-updates", "Predicted arrivals", (deps) => tripUpdates(requireLiveSnapshot(deps))),
   published("alerts", "Service notices", (deps) => {
     const snapshot = currentSnapshot(deps)
-    const alerts = noticesInForce(deps).map((notice) => alertEntity(snapshot, notice))
+    const alerts = getActiveNotices(deps).map((notice) => alertEntity(snapshot, notice))
     return encode(snapshot, alerts)
   }),
 ]
