@@ -105,7 +105,7 @@ CREATE TABLE "donation_offers" (
 CREATE TABLE "bus_accuracy" (
 	"hour" timestamp (3) with time zone PRIMARY KEY NOT NULL,
 	"checked" integer NOT NULL,
-	"tally" jsonb NOT NULL
+	"counts" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "bus_feed_outage" (
@@ -114,7 +114,7 @@ CREATE TABLE "bus_feed_outage" (
 	"staff_told" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "bus_lessons" (
+CREATE TABLE "bus_model_records" (
 	"key" text PRIMARY KEY NOT NULL,
 	"values" double precision[] NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
@@ -500,7 +500,7 @@ CREATE INDEX "blood_requests_to_erase" ON "blood_requests" USING btree ("closed_
 CREATE INDEX "contact_reveals_by_user" ON "contact_reveals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "contact_reveals_by_time" ON "contact_reveals" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "donation_offers_by_donor" ON "donation_offers" USING btree ("user_id","changed_at");--> statement-breakpoint
-CREATE INDEX "bus_lessons_by_time" ON "bus_lessons" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "bus_model_records_by_time" ON "bus_model_records" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "bus_notices_by_time" ON "bus_notices" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "bus_notices_by_last_day" ON "bus_notices" USING btree ("last_day");--> statement-breakpoint
 CREATE INDEX "posts_by_type" ON "posts" USING btree ("type","published_at","id");--> statement-breakpoint

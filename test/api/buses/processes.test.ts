@@ -49,7 +49,7 @@ describe("with other processes", () => {
 
   test("a pass that two servers see is learned once, and outlasts an import and a restart", async () => {
     const stored = async () => ({
-      lessons: await server.query(`select key, "values" from bus_lessons order by key`),
+      records: await server.query(`select key, "values" from bus_model_records order by key`),
       accuracy: await server.query("select * from bus_accuracy"),
     })
     const minutesToHospital = async ({ url, deps }) => {
@@ -73,12 +73,12 @@ describe("with other processes", () => {
 
     await town.load(busTown())
     const restarted = await startAnother()
-    const withLessons = await minutesToHospital(restarted)
+    const trainedMinutes = await minutesToHospital(restarted)
     await restarted.stop()
-    await server.query("delete from bus_lessons")
+    await server.query("delete from bus_model_records")
     const untaught = await startAnother()
     onTestFinished(untaught.stop)
-    expect(withLessons).toBeGreaterThan((await minutesToHospital(untaught)) + 0.25)
+    expect(trainedMinutes).toBeGreaterThan((await minutesToHospital(untaught)) + 0.25)
   })
 
   test(

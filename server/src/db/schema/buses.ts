@@ -32,21 +32,21 @@ export const busNotices = pgTable(
 )
 
 /** What the predictor has learned, such as the travel times between two stops. No positions. */
-export const busLessons = pgTable(
-  "bus_lessons",
+export const busModelRecords = pgTable(
+  "bus_model_records",
   {
     key: text().primaryKey(),
     values: doublePrecision().array().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index("bus_lessons_by_time").on(table.updatedAt)],
+  (table) => [index("bus_model_records_by_time").on(table.updatedAt)],
 )
 
 /** How predictions compared with the passes that followed, hour by hour. */
 export const busAccuracy = pgTable("bus_accuracy", {
   hour: instant().primaryKey(),
   checked: integer().notNull(),
-  tally: jsonb().notNull(),
+  counts: jsonb().notNull(),
 })
 
 /** One row while the feed is down, and none otherwise, so that staff are told once. */

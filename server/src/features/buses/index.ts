@@ -3,7 +3,7 @@ import { commands } from "./commands.ts"
 import { watchFeed, watchTimetable } from "./health/alerts.ts"
 import { healthEndpoints } from "./health/endpoints.ts"
 import { clearOldAccuracy } from "./learning/accuracy.ts"
-import { clearOldLessons } from "./learning/lessons.ts"
+import { deleteExpiredModelRecords } from "./learning/model-records.ts"
 import { liveEndpoints } from "./live/endpoints.ts"
 import { networkEndpoints } from "./network/endpoints.ts"
 import { noticeEndpoints } from "./notices/endpoints.ts"
@@ -29,7 +29,7 @@ export const buses: Feature = {
     { name: "watch-bus-feed", every: "minute", run: watchFeed },
     { name: "watch-timetable", every: "hour", run: watchTimetable },
     { name: "clear-old-bus-notices", every: "hour", run: clearOldNotices },
-    { name: "clear-old-bus-lessons", every: "hour", run: clearOldLessons },
+    { name: "clear-old-bus-model-records", every: "hour", run: deleteExpiredModelRecords },
     { name: "clear-old-bus-accuracy", every: "hour", run: clearOldAccuracy },
   ],
 }

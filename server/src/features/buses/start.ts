@@ -4,16 +4,16 @@ import type { Stop } from "../../core/feature.ts"
 import { repeat } from "../../core/repeat.ts"
 import { startPolling } from "./intake/poller.ts"
 import { saveAccuracy } from "./learning/accuracy.ts"
-import { restoreLessons, saveLessons } from "./learning/lessons.ts"
+import { loadModelRecords, saveModelRecords } from "./learning/model-records.ts"
 import { refreshNotices } from "./notices/read.ts"
 
 export const saveLearning = async (deps: Deps): Promise<void> => {
-  await saveLessons(deps)
+  await saveModelRecords(deps)
   await saveAccuracy(deps)
 }
 
 const followBuses = async (deps: Deps): Promise<Stop> => {
-  await restoreLessons(deps)
+  await loadModelRecords(deps)
   const stopPolling = await startPolling(deps)
   const stopSaving = repeat(deps.log, "saving learned times", MINUTE, () => saveLearning(deps))
   return async () => {

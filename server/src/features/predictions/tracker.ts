@@ -1,89 +1,111 @@
 import { MINUTE, SECOND, type TownTime } from "@meydan/contracts"
 import type { Timetable } from "../timetable/index.ts"
-import { nextStopAt } from "./following/course.ts"
-import { emptyTrail, follow, type Progress, type Trail } from "./following/follow.ts"
-import type { Journey } from "./following/journey.ts"
-import { createRoster } from "./following/roster.ts"
-import { createChecker } from "./forecast/checker.ts"
-import { lookAhead } from "./forecast/outlook.ts"
-import { predict } from "./forecast/predict.ts"
-import { type Situation, situationOf } from "./forecast/situation.ts"
-import type { Experience } from "./learning/experience.ts"
-import { freshPaces, freshTownPace, type Paces } from "./learning/pace.ts"
-import { learnFromStep } from "./learning/passes.ts"
-import { createPeriodClock } from "./learning/periods.ts"
-import { travelTimesIn } from "./learning/travel-times.ts"
-import type { BusRun, FollowedBus, Tracker } from "./types.ts"
+import { computeBasePredictions } from "./forecast/base-prediction.ts"
+import { createEvaluator } from "./forecast/evaluator.ts"
+import { predictArrivalSeconds } from "./forecast/predict.ts"
+import { getVehicleFeatures, type VehicleFeatures } from "./forecast/vehicle-features.ts"
+import type { ModelStore } from "./learning/model-store.ts"
+import { learnFromSegmentExit, updateSlowdowns } from "./learning/observations.ts"
+import { createPeriodLookup } from "./learning/periods.ts"
+import { createSegmentEstimator } from "./learning/segment-estimates.ts"
+import { createFleetSlowdown, createSlowdowns, type Slowdowns } from "./learning/slowdown.ts"
+import { createMatchState, type Match, matchReport, type MatchState } from "./matching/matcher.ts"
+import type { Traversal } from "./matching/traversal.ts"
+import { createTripAssigner } from "./matching/trip-assigner.ts"
+import { getNextStopIndex } from "./network/pattern-position.ts"
+import type { BusRun, TrackedBus, Tracker } from "./types.ts"
 
-/** After a longer silence, or jump of its clock, where a bus was says nothing of where it is. */
-const LOST_AFTER = 20 * MINUTE
+/** A longer gap between two reports, in either direction, resets the vehicle's state. */
+const MAX_REPORT_GAP_MS = 20 * MINUTE
 
-type Bus = { at: number; trail: Trail; paces: Paces; answer?: FollowedBus }
-
-type Verdict = Omit<FollowedBus, "bearing">
-
-const UNMATCHED: Verdict = { state: "unmatched", run: null }
-
-const runOf = (journey: Journey, situation: Situation, secondsAhead: number[]): BusRun => {
-  const { pattern, duty, along, at } = journey
-  const nextStop = situation.isWaiting ? 0 : nextStopAt(pattern, along)
-  const firstAhead = pattern.stops.length - secondsAhead.length
-  const arrivals: number[] = []
-  for (let call = nextStop; call < pattern.stops.length; call++) {
-    const seconds = call < firstAhead ? situation.departsIn : secondsAhead[call - firstAhead]
-    arrivals.push(Math.round((at + (seconds ?? 0)) * SECOND))
-  }
-  const trip = duty?.trip ?? null
-  return { pattern, trip, serviceDay: duty?.day ?? null, along, nextStop, arrivals }
+type VehicleState = {
+  lastReportAt: number
+  lastResult?: TrackedBus
+  matchState: MatchState
+  slowdowns: Slowdowns
 }
 
-/** Follows the buses of one timetable. What it learns goes into `experience`, which outlives it. */
-export const createTracker = (
-  timetable: Timetable,
-  time: TownTime,
-  experience: Experience,
-): Tracker => {
-  const buses = new Map<string, Bus>()
-  const roster = createRoster(timetable, time)
-  const checker = createChecker(experience)
-  const periodAt = createPeriodClock(time)
-  const townPace = freshTownPace()
+type BusStatus = Omit<TrackedBus, "bearing">
 
-  const learnAndPredict = ({ journey, step, standing }: Progress, paces: Paces): Verdict => {
-    const times = travelTimesIn(experience, periodAt(journey.at))
-    if (step) learnFromStep(experience, times, { journey, step }, paces)
-    for (const { section, leftAt } of step?.passes ?? []) {
-      if (section.kind === "road") checker.checkArrival(journey, section.call + 1, leftAt)
+const UNMATCHED: BusStatus = { state: "unmatched", run: null }
+
+/** `predictedSeconds` covers the stops not yet reached, so it omits one that the bus is at. */
+const toBusRun = (
+  { pattern, tripInstance, along, timestamp }: Traversal,
+  { isWaiting, secondsToDeparture }: VehicleFeatures,
+  predictedSeconds: number[],
+): BusRun => {
+  const nextStop = isWaiting ? 0 : getNextStopIndex(pattern, along)
+  const firstPredictedIndex = pattern.stops.length - predictedSeconds.length
+  const arrivals: number[] = []
+  for (let stopIndex = nextStop; stopIndex < pattern.stops.length; stopIndex++) {
+    const seconds =
+      stopIndex < firstPredictedIndex
+        ? secondsToDeparture
+        : (predictedSeconds[stopIndex - firstPredictedIndex] ?? 0)
+    arrivals.push(Math.round((timestamp + seconds) * SECOND))
+  }
+  const trip = tripInstance?.trip ?? null
+  return { pattern, trip, serviceDay: tripInstance?.serviceDay ?? null, along, nextStop, arrivals }
+}
+
+/** Tracks the buses of one timetable. Learned parameters go into `store`, which outlives it. */
+export const createTracker = (timetable: Timetable, time: TownTime, store: ModelStore): Tracker => {
+  const vehicles = new Map<string, VehicleState>()
+  const assigner = createTripAssigner(timetable, time)
+  const evaluator = createEvaluator(store)
+  const getPeriod = createPeriodLookup(time)
+  const getSegmentEstimates = createSegmentEstimator(store)
+  const fleetSlowdown = createFleetSlowdown()
+
+  const processMatch = (match: Match, slowdowns: Slowdowns): BusStatus => {
+    const { traversal, step, stationarySeconds } = match
+    const { timestamp } = traversal
+    const period = getPeriod(timestamp)
+    const estimates = getSegmentEstimates(traversal, period)
+    const context = { traversal, estimates, period }
+    if (step) updateSlowdowns(slowdowns, context, step)
+    for (const exit of step?.exits ?? []) {
+      learnFromSegmentExit(store, context, exit)
+      const { kind, stopIndex } = exit.segment
+      if (kind === "road") evaluator.recordArrival(traversal, stopIndex + 1, exit.exitTimestamp)
     }
-    if (journey.isOver) return { state: "finished", run: null }
+    if (traversal.isFinished) return { state: "finished", run: null }
 
-    const situation = situationOf(journey, standing, paces)
-    const outlooks = lookAhead(experience, times, journey, situation.departsIn)
-    const said = predict(experience, situation, outlooks)
-    checker.keep(journey, { at: journey.at, situation, outlooks, said })
-    const state = situation.isWaiting ? "waiting" : "running"
-    return { state, run: runOf(journey, situation, said) }
+    const vehicle = getVehicleFeatures(traversal, stationarySeconds, slowdowns)
+    const basePredictions = computeBasePredictions(traversal, estimates, vehicle.secondsToDeparture)
+    const predictedSeconds = predictArrivalSeconds(store, vehicle, basePredictions)
+    evaluator.recordForecast(traversal, { timestamp, vehicle, basePredictions, predictedSeconds })
+    const state = vehicle.isWaiting ? "waiting" : "running"
+    return { state, run: toBusRun(traversal, vehicle, predictedSeconds) }
   }
 
   return {
-    observe: (report) => {
+    processReport: (report) => {
       const { vehicleId, at } = report
-      let bus = buses.get(vehicleId)
-      if (!bus || Math.abs(at - bus.at) > LOST_AFTER) {
-        bus = { at, trail: emptyTrail(vehicleId), paces: freshPaces(townPace) }
-        buses.set(vehicleId, bus)
+      let vehicle = vehicles.get(vehicleId)
+      if (!vehicle || Math.abs(at - vehicle.lastReportAt) > MAX_REPORT_GAP_MS) {
+        vehicle = {
+          lastReportAt: at,
+          matchState: createMatchState(vehicleId),
+          slowdowns: createSlowdowns(fleetSlowdown),
+        }
+        vehicles.set(vehicleId, vehicle)
       }
-      if (bus.answer && at <= bus.at) return bus.answer
+      if (vehicle.lastResult && at <= vehicle.lastReportAt) return vehicle.lastResult
 
-      const progress = follow(timetable, roster, bus.trail, report)
-      const { state, run } = progress ? learnAndPredict(progress, bus.paces) : UNMATCHED
-      bus.at = at
-      bus.answer = { bearing: report.bearing ?? bus.trail.motion?.heading ?? null, state, run }
-      return bus.answer
+      const match = matchReport(timetable, assigner, vehicle.matchState, report)
+      const { state, run } = match ? processMatch(match, vehicle.slowdowns) : UNMATCHED
+      const bearing = report.bearing ?? vehicle.matchState.motion?.heading ?? null
+      vehicle.lastReportAt = at
+      vehicle.lastResult = { bearing, state, run }
+      return vehicle.lastResult
     },
-    forgetBefore: (at) => {
-      for (const [vehicleId, bus] of buses) if (bus.at < at) buses.delete(vehicleId)
+    evictBefore: (at) => {
+      for (const [vehicleId, { lastReportAt }] of vehicles) {
+        if (lastReportAt < at) vehicles.delete(vehicleId)
+      }
     },
-    takeAccuracy: checker.takeAccuracy,
+    drainAccuracy: evaluator.drainAccuracy,
   }
 }

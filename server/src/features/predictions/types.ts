@@ -1,7 +1,7 @@
 import type { Pattern, ServiceDay, Trip } from "../timetable/index.ts"
-import type { AccuracyTally } from "./accuracy.ts"
+import type { AccuracyCounts } from "./accuracy.ts"
 
-// Times in this file are epoch milliseconds. Behind the tracker they are seconds, like timetables.
+// Times in this file are epoch milliseconds. Inside the module, a `timestamp` is epoch seconds.
 
 export type BusReport = {
   vehicleId: string
@@ -15,30 +15,30 @@ export type BusReport = {
 
 export type BusRun = {
   pattern: Pattern
-  /** The timetabled trip that the bus is serving, whether the feed named it or not. */
+  /** The scheduled trip that the bus is serving, reported by the feed or inferred. */
   trip: Trip | null
   serviceDay: ServiceDay | null
   /** Metres along the pattern's shape. */
   along: number
-  /** The first of the pattern's stops that the bus has not left. */
+  /** Index in `pattern.stops` of the first stop that the bus has not left. */
   nextStop: number
-  /** For each stop from `nextStop` on, leaned early. A waiting bus's first is its departure. */
+  /** One for each stop from `nextStop` on, biased early. A waiting bus's first is its departure. */
   arrivals: number[]
 }
 
-export type FollowedBus = {
-  /** The feed's, or else the way that the bus last moved. */
+export type TrackedBus = {
+  /** The reported bearing, or else the bearing of the last movement. */
   bearing: number | null
   state: "running" | "waiting" | "finished" | "unmatched"
-  /** Only while running or waiting. */
+  /** Null unless `state` is "running" or "waiting". */
   run: BusRun | null
 }
 
 export type Tracker = {
-  /** A report that is no newer than the bus's last changes nothing, and gets the same answer. */
-  observe: (report: BusReport) => FollowedBus
-  /** Drops the buses that have not reported since. */
-  forgetBefore: (at: number) => void
-  /** How the predictions checked since the last call turned out. */
-  takeAccuracy: () => AccuracyTally
+  /** A report no newer than the vehicle's last one changes nothing and returns the last result. */
+  processReport: (report: BusReport) => TrackedBus
+  /** Deletes the state of vehicles whose last report is older than `at`. */
+  evictBefore: (at: number) => void
+  /** Returns the counts of the predictions evaluated since the last call, and resets them. */
+  drainAccuracy: () => AccuracyCounts
 }

@@ -2,7 +2,7 @@ import type { BusFeedHealth } from "@meydan/contracts"
 import type { Deps } from "../../../core/deps.ts"
 import { NO_TIMETABLE } from "../../timetable/index.ts"
 import { unknownLinesIn } from "../intake/sightings.ts"
-import { lastWeeksAccuracy } from "../learning/accuracy.ts"
+import { getLastWeekAccuracy } from "../learning/accuracy.ts"
 import { currentSnapshot, type Snapshot } from "../live/snapshot.ts"
 import { daysLeftIn } from "../network/service-hours.ts"
 
@@ -33,6 +33,6 @@ export const reportFeedHealth = async (deps: Deps): Promise<BusFeedHealth> => {
     entriesDropped: fleet.dropped,
     unknownLines: unknownLinesIn(fleet.sightings),
     timetable: describeTimetable(snapshot),
-    accuracy: await lastWeeksAccuracy(deps),
+    accuracy: await getLastWeekAccuracy(deps),
   }
 }

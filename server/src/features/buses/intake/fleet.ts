@@ -1,7 +1,7 @@
 import { freshnessOf, HOUR, SECOND } from "@meydan/contracts"
 import { eachInSlices } from "../../../core/slices.ts"
 import type { FeedReading } from "../../../ports/vehicle-feed.ts"
-import type { BusRun, FollowedBus, Tracker } from "../../predictions/index.ts"
+import type { BusRun, TrackedBus, Tracker } from "../../predictions/index.ts"
 import { type Disruption, disruptionOf, findTrip, keyOf, type Present } from "./dated-trips.ts"
 import { cleanReading, type Sighting, type Sightings } from "./sightings.ts"
 
@@ -11,7 +11,7 @@ const REMEMBERED_FOR = HOUR
 const SHARE_THAT_PROVES_A_TRIP = 0.75
 
 /** `tripKey` names the timetabled trip that it is serving. */
-export type Bus = FollowedBus & { sighting: Sighting; tripKey?: string }
+export type Bus = TrackedBus & { sighting: Sighting; tripKey?: string }
 
 /** How far a trip's bus was seen to get. It outlasts the bus, so a passed stop stays passed. */
 type Progress = { nextStop: number; seenAt: number }
@@ -76,12 +76,12 @@ export const takeIn = async (
   )
   await eachInSlices(cleaned.sightings.values(), (sighting) => {
     if (freshnessOf(sighting.at, now) === "gone") return
-    const { bearing, state, run } = tracker.observe(sighting)
+    const { bearing, state, run } = tracker.processReport(sighting)
     const bus = { bearing, state, run, sighting, tripKey: tripKeyOf(run) }
     buses.set(sighting.vehicleId, bus)
     noteProgress(progress, bus, before.buses.get(sighting.vehicleId), present)
   })
-  tracker.forgetBefore(now - REMEMBERED_FOR)
+  tracker.evictBefore(now - REMEMBERED_FOR)
 
   const disruptions = new Map<string, Disruption>()
   await eachInSlices(reading.tripChanges ?? [], (change) => {

@@ -9,7 +9,7 @@ import {
   UnreadableFeedError,
   type VehicleFeed,
 } from "../../../ports/vehicle-feed.ts"
-import { createExperience, createTracker, type Tracker } from "../../predictions/index.ts"
+import { createModelStore, createTracker, type Tracker } from "../../predictions/index.ts"
 import { currentTimetable, type Timetable } from "../../timetable/index.ts"
 import { derived } from "../derived.ts"
 import { daysAround } from "./dated-trips.ts"
@@ -30,10 +30,10 @@ export type Watch = {
   failure?: { problem: BusFeedProblem; inARow: number }
 }
 
-export const experienceOf = perServer(() => createExperience())
+export const getModelStore = perServer(() => createModelStore())
 
 const trackers = perServer((deps) =>
-  derived((timetable: Timetable) => createTracker(timetable, deps.town.time, experienceOf(deps))),
+  derived((timetable: Timetable) => createTracker(timetable, deps.town.time, getModelStore(deps))),
 )
 
 export const currentTracker = (deps: Deps): Tracker => trackers(deps)(currentTimetable(deps))

@@ -2,47 +2,50 @@ import { after, type BusFeedHealth, DAY, HOUR } from "@meydan/contracts"
 import { gt, lt } from "drizzle-orm"
 import { type Deps, perServer } from "../../../core/deps.ts"
 import { busAccuracy } from "../../../db/schema/buses.ts"
-import { type AccuracyTally, summariseAccuracy } from "../../predictions/index.ts"
+import { type AccuracyCounts, summariseAccuracy } from "../../predictions/index.ts"
 import { currentTracker } from "../intake/poller.ts"
 
 const WEEK = 7 * DAY
 
-const addUp = (total: AccuracyTally, more: AccuracyTally): AccuracyTally =>
-  more.map(({ asked, accurate, errorSeconds }, horizon) => ({
-    asked: asked + (total[horizon]?.asked ?? 0),
-    accurate: accurate + (total[horizon]?.accurate ?? 0),
-    errorSeconds: errorSeconds + (total[horizon]?.errorSeconds ?? 0),
+const mergeCounts = (total: AccuracyCounts, counts: AccuracyCounts): AccuracyCounts =>
+  counts.map(({ checked, accurate, errorSeconds }, index) => ({
+    checked: checked + (total[index]?.checked ?? 0),
+    accurate: accurate + (total[index]?.accurate ?? 0),
+    errorSeconds: errorSeconds + (total[index]?.errorSeconds ?? 0),
   }))
 
-const thisHour = perServer(() => ({ start: 0, tally: [] as AccuracyTally }))
+const getCurrentHour = perServer(() => ({ start: 0, counts: [] as AccuracyCounts }))
 
-/** Processes check the same passes, so an hour keeps the fullest of their counts, not the sum. */
+/** All processes evaluate the same arrivals, so an hour stores their largest count, not the sum. */
 export const saveAccuracy = async (deps: Deps): Promise<void> => {
-  const own = thisHour(deps)
+  const currentHour = getCurrentHour(deps)
   const start = Math.floor(deps.clock.now().getTime() / HOUR) * HOUR
-  const tally = addUp(own.start === start ? own.tally : [], currentTracker(deps).takeAccuracy())
-  Object.assign(own, { start, tally })
-  const checked = summariseAccuracy(tally)?.checked
+  const previousCounts = currentHour.start === start ? currentHour.counts : []
+  const counts = mergeCounts(previousCounts, currentTracker(deps).drainAccuracy())
+  Object.assign(currentHour, { start, counts })
+  const checked = summariseAccuracy(counts)?.checked
   if (!checked) return
   await deps.db
     .insert(busAccuracy)
-    .values({ hour: new Date(start), checked, tally })
+    .values({ hour: new Date(start), checked, counts })
     .onConflictDoUpdate({
       target: busAccuracy.hour,
-      set: { checked, tally },
+      set: { checked, counts },
       setWhere: lt(busAccuracy.checked, checked),
     })
 }
 
-export const lastWeeksAccuracy = async ({
+export const getLastWeekAccuracy = async ({
   db,
   clock,
 }: Deps): Promise<BusFeedHealth["accuracy"]> => {
-  const hours = await db
-    .select({ tally: busAccuracy.tally })
+  const rows = await db
+    .select({ counts: busAccuracy.counts })
     .from(busAccuracy)
     .where(gt(busAccuracy.hour, after(clock.now(), -WEEK)))
-  return summariseAccuracy(hours.map(({ tally }) => tally as AccuracyTally).reduce(addUp, []))
+  return summariseAccuracy(
+    rows.map(({ counts }) => counts as AccuracyCounts).reduce(mergeCounts, []),
+  )
 }
 
 export const clearOldAccuracy = async ({ db, clock }: Deps): Promise<void> => {

@@ -1,24 +1,24 @@
-import type { Experience } from "../learning/experience.ts"
-import { corrector } from "./correction.ts"
-import { affordableLean, leanEarly } from "./lean.ts"
-import type { Outlook } from "./outlook.ts"
-import type { Situation } from "./situation.ts"
+import type { ModelStore } from "../learning/model-store.ts"
+import type { BasePrediction } from "./base-prediction.ts"
+import { applyEarlyBias, getBiasFactor } from "./early-bias.ts"
+import { createArrivalEstimator } from "./residual-model.ts"
+import type { VehicleFeatures } from "./vehicle-features.ts"
 
-/** However it is corrected and leaned, no bus is said to need less of its usual time than this. */
-const FASTEST_SHARE = 1 / 3
+/** The lower bound of a prediction, as a fraction of the expected travel time. */
+const MIN_TRAVEL_FRACTION = 1 / 3
 
-/** The seconds to tell riders for each outlook: in order, and never before the bus can leave. */
-export const predict = (
-  experience: Experience,
-  situation: Situation,
-  outlooks: readonly Outlook[],
+/** The final seconds to each stop: non-decreasing, and never before the bus can depart. */
+export const predictArrivalSeconds = (
+  store: ModelStore,
+  vehicle: VehicleFeatures,
+  basePredictions: readonly BasePrediction[],
 ): number[] => {
-  const correct = corrector(experience, situation)
-  const lean = affordableLean(experience)
+  const estimateArrival = createArrivalEstimator(store, vehicle)
+  const biasFactor = getBiasFactor(store)
   let seconds = 0
-  return outlooks.map((outlook) => {
-    const soonest = situation.departsIn + FASTEST_SHARE * outlook.moving
-    seconds = Math.max(seconds, soonest, leanEarly(correct(outlook), lean))
+  return basePredictions.map((base) => {
+    const minSeconds = vehicle.secondsToDeparture + MIN_TRAVEL_FRACTION * base.travelSeconds
+    seconds = Math.max(seconds, minSeconds, applyEarlyBias(estimateArrival(base), biasFactor))
     return seconds
   })
 }

@@ -1,44 +1,44 @@
-import type { Section } from "../following/course.ts"
-import { type Duty, laysOver } from "../following/duty.ts"
-import { clamp } from "../numbers.ts"
-import { addToAverage, averageOr } from "./average.ts"
-import type { Experience } from "./experience.ts"
+import { clamp } from "../math.ts"
+import type { ModelStore } from "./model-store.ts"
+import { getSmoothedMean, type MeanOptions, updateMean } from "./running-mean.ts"
+import type { ScheduledSegment, StopKind } from "./scheduled-segments.ts"
 
-/** What is assumed of each kind of call until the town's drivers show otherwise. */
-const KINDS = {
-  layover: { key: "holding at layovers", assumed: 0.9 },
-  timingPoint: { key: "holding at timing points", assumed: 0.5 },
-  plain: { key: "holding at plain stops", assumed: 0 },
+// Holding is an early bus waiting at a stop for its scheduled departure. The holding ratio is the
+// time waited divided by the time ahead of schedule.
+
+const STOP_KINDS: Record<StopKind, { key: string; priorRatio: number }> = {
+  layover: { key: "holding:kind:layover", priorRatio: 0.9 },
+  timingPoint: { key: "holding:kind:timing-point", priorRatio: 0.5 },
+  regular: { key: "holding:kind:regular", priorRatio: 0 },
 }
-/** In early buses: how much the level above counts for, and how many are remembered. */
-const TOWN = { prior: 5, memory: 1000 }
-const STOP = { prior: 4, memory: 30 }
-/** An average this near to never or to always differs from it only by chance. */
-const CHANCE = 0.1
-/** Each lesson here is one average. */
-const LENGTH = 2
+const KIND_MEAN: MeanOptions = { priorWeight: 5, windowSize: 1000 }
+const STOP_MEAN: MeanOptions = { priorWeight: 4, windowSize: 30 }
+/** A mean this close to 0 or 1 is treated as noise around that bound. */
+const DEAD_BAND = 0.1
+/** Each record is one running mean. */
+const RECORD_LENGTH = 2
 
-const kindOf = ({ trip }: Duty, { call }: Section): { key: string; assumed: number } => {
-  if (laysOver(trip.timing, call)) return KINDS.layover
-  return trip.pattern.stops[call]?.timingPoint ? KINDS.timingPoint : KINDS.plain
+/** The stop's mean ratio, shrunk towards the mean for its kind of stop. From 0 to 1. */
+export const estimateHoldingRatio = (
+  store: ModelStore,
+  { segment, stopKind }: ScheduledSegment,
+): number => {
+  const { key, priorRatio } = STOP_KINDS[stopKind]
+  const kindValues = store.getValues(key, RECORD_LENGTH)
+  const stopValues = store.getValues(segment.holdingKey, RECORD_LENGTH)
+  const kindMean = getSmoothedMean(kindValues, 0, priorRatio, KIND_MEAN)
+  const stopMean = getSmoothedMean(stopValues, 0, kindMean, STOP_MEAN)
+  return clamp((stopMean - DEAD_BAND) / (1 - 2 * DEAD_BAND), 0, 1)
 }
 
-/** The share of its earliness that a bus waits out at a stop. */
-export const holdingAt = (experience: Experience, duty: Duty, stop: Section): number => {
-  const { key, assumed } = kindOf(duty, stop)
-  const inTown = averageOr(experience.recall(key, LENGTH), 0, assumed, TOWN.prior)
-  const here = averageOr(experience.recall(stop.holdingKey, LENGTH), 0, inTown, STOP.prior)
-  return clamp((here - CHANCE) / (1 - 2 * CHANCE), 0, 1)
-}
-
-export const learnHolding = (
-  experience: Experience,
-  duty: Duty,
-  stop: Section,
-  shareWaited: number,
+export const recordHoldingRatio = (
+  store: ModelStore,
+  { segment, stopKind }: ScheduledSegment,
+  ratio: number,
 ): void => {
-  // Wider than 0 to 1, so that chance on either side cancels out.
-  const share = clamp(shareWaited, -0.5, 1.5)
-  addToAverage(experience.revise(kindOf(duty, stop).key, LENGTH), 0, share, TOWN.memory)
-  addToAverage(experience.revise(stop.holdingKey, LENGTH), 0, share, STOP.memory)
+  // The range is wider than 0 to 1 so that noise on either side cancels out.
+  const sample = clamp(ratio, -0.5, 1.5)
+  const { key } = STOP_KINDS[stopKind]
+  updateMean(store.getValuesForUpdate(key, RECORD_LENGTH), 0, sample, KIND_MEAN)
+  updateMean(store.getValuesForUpdate(segment.holdingKey, RECORD_LENGTH), 0, sample, STOP_MEAN)
 }

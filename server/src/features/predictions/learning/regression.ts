@@ -1,70 +1,79 @@
-import type { Experience } from "./experience.ts"
+import type { ModelStore } from "./model-store.ts"
 
-/** A ridge regression that learns as samples come. Its weights start at zero. */
+/** An online ridge regression. Its coefficients start at zero. */
 export type Regression = {
   key: string
-  /** The number of inputs. */
-  size: number
-  /** How much evidence it takes to move a weight. */
-  caution: number
-  /** About how many samples are remembered. */
-  memory: number
+  featureCount: number
+  /** The L2 penalty. */
+  regularisation: number
+  /** The sample count over which old samples decay by a factor of e. */
+  windowSize: number
 }
 
-export type Sample = { inputs: readonly number[]; outcome: number; weight: number }
+export type Sample = { features: readonly number[]; target: number; weight: number }
 
-// The lesson holds the weights, and then the normal equations: each row, with its right side last.
-const lessonLength = (size: number): number => size + size * (size + 1)
-const rowStart = (size: number, row: number): number => size + row * (size + 1)
+// Record layout: the coefficients, then each row of the normal equations with its right-hand side.
+const getRowOffset = (featureCount: number, row: number): number =>
+  featureCount + row * (featureCount + 1)
 
-/** The regression as it stands, as a function of its inputs. */
-export const estimator = (
-  experience: Experience,
-  { key, size }: Regression,
-): ((inputs: readonly number[]) => number) => {
-  const weights = experience.recall(key, lessonLength(size))
-  return (inputs) => {
-    if (!weights) return 0
+const getRecordLength = (featureCount: number): number => getRowOffset(featureCount, featureCount)
+
+/** Returns a function that evaluates the regression on a feature vector. */
+export const loadRegression = (
+  store: ModelStore,
+  { key, featureCount }: Regression,
+): ((features: readonly number[]) => number) => {
+  const values = store.getValues(key, getRecordLength(featureCount))
+  return (features) => {
+    if (!values) return 0
     let total = 0
-    for (let i = 0; i < size; i++) total += (weights[i] ?? 0) * (inputs[i] ?? 0)
+    for (let index = 0; index < featureCount; index++) {
+      total += (values[index] ?? 0) * (features[index] ?? 0)
+    }
     return total
   }
 }
 
-const addSample = (values: number[], size: number, { inputs, outcome, weight }: Sample): void => {
-  for (let row = 0; row < size; row++) {
-    const scaled = weight * (inputs[row] ?? 0)
-    if (scaled === 0) continue
-    const start = rowStart(size, row)
-    for (let i = 0; i < size; i++) {
-      values[start + i] = (values[start + i] ?? 0) + scaled * (inputs[i] ?? 0)
+const addSample = (values: number[], featureCount: number, sample: Sample): void => {
+  const { features, target, weight } = sample
+  for (let row = 0; row < featureCount; row++) {
+    const weighted = weight * (features[row] ?? 0)
+    if (weighted === 0) continue
+    const offset = getRowOffset(featureCount, row)
+    for (let column = 0; column < featureCount; column++) {
+      values[offset + column] = (values[offset + column] ?? 0) + weighted * (features[column] ?? 0)
     }
-    values[start + size] = (values[start + size] ?? 0) + scaled * outcome
+    values[offset + featureCount] = (values[offset + featureCount] ?? 0) + weighted * target
   }
 }
 
-/** One Gauss-Seidel sweep. The equations change slowly, so one after each batch keeps up. */
-const improveWeights = (values: number[], { size, caution }: Regression): void => {
-  for (let row = 0; row < size; row++) {
-    const start = rowStart(size, row)
-    let rest = values[start + size] ?? 0
-    for (let i = 0; i < size; i++) {
-      if (i !== row) rest -= (values[start + i] ?? 0) * (values[i] ?? 0)
+/** One Gauss-Seidel iteration. The equations change slowly, so one for each batch is enough. */
+const updateCoefficients = (
+  values: number[],
+  { featureCount, regularisation }: Regression,
+): void => {
+  for (let row = 0; row < featureCount; row++) {
+    const offset = getRowOffset(featureCount, row)
+    let remainder = values[offset + featureCount] ?? 0
+    for (let column = 0; column < featureCount; column++) {
+      if (column !== row) remainder -= (values[offset + column] ?? 0) * (values[column] ?? 0)
     }
-    values[row] = rest / ((values[start + row] ?? 0) + caution)
+    values[row] = remainder / ((values[offset + row] ?? 0) + regularisation)
   }
 }
 
-export const train = (
-  experience: Experience,
+export const trainRegression = (
+  store: ModelStore,
   regression: Regression,
   samples: readonly Sample[],
 ): void => {
   if (samples.length === 0) return
-  const { key, size, memory } = regression
-  const values = experience.revise(key, lessonLength(size))
-  const kept = Math.exp(-samples.length / memory)
-  for (let i = size; i < values.length; i++) values[i] = (values[i] ?? 0) * kept
-  for (const sample of samples) addSample(values, size, sample)
-  improveWeights(values, regression)
+  const { key, featureCount, windowSize } = regression
+  const values = store.getValuesForUpdate(key, getRecordLength(featureCount))
+  const decay = Math.exp(-samples.length / windowSize)
+  for (let index = featureCount; index < values.length; index++) {
+    values[index] = (values[index] ?? 0) * decay
+  }
+  for (const sample of samples) addSample(values, featureCount, sample)
+  updateCoefficients(values, regression)
 }

@@ -1,72 +1,79 @@
-import type { Section } from "../following/course.ts"
-import { addToAverage, averageOr } from "./average.ts"
-import type { Experience } from "./experience.ts"
-import { PERIODS } from "./periods.ts"
-import { HINTS, type PlannedTime } from "./planned-times.ts"
-import { estimator, type Regression, train } from "./regression.ts"
+import type { Segment } from "../network/segments.ts"
+import type { ModelStore } from "./model-store.ts"
+import { PERIOD_COUNT } from "./periods.ts"
+import { loadRegression, type Regression, trainRegression } from "./regression.ts"
+import { getSmoothedMean, type MeanOptions, updateMean } from "./running-mean.ts"
+import { BIAS_FEATURE_COUNT, type ScheduledSegment } from "./scheduled-segments.ts"
 
-// A section's lesson: an average for each period, one for all of them, then the latest surprise.
-const ALL_DAY = PERIODS
-const SURPRISE = 2 * (PERIODS + 1)
-const SURPRISED_AT = SURPRISE + 1
-const LENGTH = SURPRISED_AT + 1
+// Record layout: a running mean for each period, one for all periods, then the congestion.
+const OVERALL_MEAN_INDEX = PERIOD_COUNT
+const CONGESTION_OFFSET = 2 * (PERIOD_COUNT + 1)
+const CONGESTION_TIMESTAMP_OFFSET = CONGESTION_OFFSET + 1
+const RECORD_LENGTH = CONGESTION_TIMESTAMP_OFFSET + 1
 
-/** In passes: how much the level above counts for, and how many are remembered. */
-const ALL_DAY_PASSES = { prior: 3, memory: 60 }
-const PERIOD_PASSES = { prior: 10, memory: 30 }
-/** A jam that one bus met says little about the road this much later. */
-const JAM_SECONDS = 1800
+const OVERALL_MEAN: MeanOptions = { priorWeight: 3, windowSize: 60 }
+const PERIOD_MEAN: MeanOptions = { priorWeight: 10, windowSize: 60 }
+const CONGESTION_DECAY_SECONDS = 1800
 
-/** How the town's buses differ from its timetable, for sections that none has been timed on. */
-const TIMETABLE_BIAS: Record<Section["kind"], Regression> = {
-  stop: { key: "bias at stops", size: HINTS, caution: 400, memory: 50_000 },
-  road: { key: "bias on roads", size: HINTS, caution: 400, memory: 50_000 },
+const defineBiasRegression = (kind: Segment["kind"]): Regression => ({
+  key: `schedule-bias:${kind}`,
+  featureCount: BIAS_FEATURE_COUNT,
+  regularisation: 400,
+  windowSize: 50_000,
+})
+
+/** Observed minus scheduled time across the network. It corrects segments with few samples. */
+const SCHEDULE_BIAS = { stop: defineBiasRegression("stop"), road: defineBiasRegression("road") }
+
+/** A longer time is an outlier, such as a breakdown or a driver's break. */
+export const getOutlierThreshold = (expectedSeconds: number): number => 2 * expectedSeconds + 90
+
+/** The period's mean, shrunk towards the overall mean, which is shrunk towards the schedule. */
+export const estimateTravelSeconds = (
+  store: ModelStore,
+  { segment, seconds, biasFeatures, durationRatio }: ScheduledSegment,
+  period: number,
+): number => {
+  const values = store.getValues(segment.travelTimeKey, RECORD_LENGTH)
+  const predictBias = loadRegression(store, SCHEDULE_BIAS[segment.kind])
+  const prior = Math.max(seconds / 4, seconds + predictBias(biasFeatures)) / durationRatio
+  const overallMean = getSmoothedMean(values, OVERALL_MEAN_INDEX, prior, OVERALL_MEAN)
+  return getSmoothedMean(values, period, durationRatio * overallMean, PERIOD_MEAN)
 }
 
-/** Any longer is a breakdown or a tea break, which must not become the road's usual time. */
-export const longestOrdinary = (usualSeconds: number): number => 2 * usualSeconds + 90
-
-export type TravelTimes = {
-  /** The seconds that a section usually takes in this period. */
-  usual: (planned: PlannedTime) => number
-  /** How many seconds more the last few buses took, fading with time. */
-  surprise: (planned: PlannedTime, at: number) => number
-  learn: (planned: PlannedTime, seconds: number, at: number) => void
+/** The seconds by which the latest buses exceeded the expected time, decayed to `timestamp`. */
+export const estimateCongestionSeconds = (
+  store: ModelStore,
+  segment: Segment,
+  timestamp: number,
+): number => {
+  const values = store.getValues(segment.travelTimeKey, RECORD_LENGTH)
+  if (!values) return 0
+  const ageSeconds = Math.abs(timestamp - (values[CONGESTION_TIMESTAMP_OFFSET] ?? 0))
+  return (values[CONGESTION_OFFSET] ?? 0) * Math.exp(-ageSeconds / CONGESTION_DECAY_SECONDS)
 }
 
-export const travelTimesIn = (experience: Experience, period: number): TravelTimes => {
-  const stopBias = estimator(experience, TIMETABLE_BIAS.stop)
-  const roadBias = estimator(experience, TIMETABLE_BIAS.road)
+export const recordTravelTime = (
+  store: ModelStore,
+  scheduled: ScheduledSegment,
+  observation: { seconds: number; period: number; timestamp: number },
+): void => {
+  const { segment, biasFeatures, durationRatio } = scheduled
+  const { period, timestamp } = observation
+  const expectedSeconds = estimateTravelSeconds(store, scheduled, period)
+  const seconds = Math.min(observation.seconds, getOutlierThreshold(expectedSeconds))
+  const previousCongestion = estimateCongestionSeconds(store, segment, timestamp)
 
-  const usual: TravelTimes["usual"] = ({ section, seconds, hints, tempo }) => {
-    const lesson = experience.recall(section.key, LENGTH)
-    const bias = section.kind === "stop" ? stopBias(hints) : roadBias(hints)
-    const untimed = Math.max(seconds / 4, seconds + bias)
-    const allDay = tempo * averageOr(lesson, ALL_DAY, untimed / tempo, ALL_DAY_PASSES.prior)
-    return averageOr(lesson, period, allDay, PERIOD_PASSES.prior)
-  }
-
-  const surprise: TravelTimes["surprise"] = ({ section }, at) => {
-    const lesson = experience.recall(section.key, LENGTH)
-    if (!lesson) return 0
-    const age = Math.abs(at - (lesson[SURPRISED_AT] ?? 0))
-    return (lesson[SURPRISE] ?? 0) * Math.exp(-age / JAM_SECONDS)
-  }
-
-  const learn: TravelTimes["learn"] = (planned, taken, at) => {
-    const { section, hints, tempo } = planned
-    const expected = usual(planned)
-    const seconds = Math.min(taken, longestOrdinary(expected))
-    const earlierSurprise = surprise(planned, at)
-    const lesson = experience.revise(section.key, LENGTH)
-    addToAverage(lesson, ALL_DAY, seconds / tempo, ALL_DAY_PASSES.memory)
-    addToAverage(lesson, period, seconds, PERIOD_PASSES.memory)
-    lesson[SURPRISE] = (earlierSurprise + seconds - expected) / 2
-    lesson[SURPRISED_AT] = at
-    train(experience, TIMETABLE_BIAS[section.kind], [
-      { inputs: hints, outcome: seconds - planned.seconds, weight: 1 / (planned.seconds + 10) },
-    ])
-  }
-
-  return { usual, surprise, learn }
+  const values = store.getValuesForUpdate(segment.travelTimeKey, RECORD_LENGTH)
+  updateMean(values, OVERALL_MEAN_INDEX, seconds / durationRatio, OVERALL_MEAN)
+  updateMean(values, period, seconds, PERIOD_MEAN)
+  values[CONGESTION_OFFSET] = (previousCongestion + seconds - expectedSeconds) / 2
+  values[CONGESTION_TIMESTAMP_OFFSET] = timestamp
+  trainRegression(store, SCHEDULE_BIAS[segment.kind], [
+    {
+      features: biasFeatures,
+      target: seconds - scheduled.seconds,
+      weight: 1 / (scheduled.seconds + 10),
+    },
+  ])
 }

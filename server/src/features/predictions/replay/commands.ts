@@ -1,44 +1,69 @@
 import { createWriteStream } from "node:fs"
+import { resolve } from "node:path"
 import { pipeline } from "node:stream/promises"
+import type { TownTime } from "@meydan/contracts"
 import { OperatorError, rootCause } from "../../../core/errors.ts"
 import type { Feature } from "../../../core/feature.ts"
 import { timeInZone } from "../../../core/town.ts"
-import { readGtfs } from "../../timetable/index.ts"
+import { readGtfs, type Timetable } from "../../timetable/index.ts"
 import { type Accuracy, summariseAccuracy } from "../accuracy.ts"
-import { createExperience } from "../learning/experience.ts"
+import { createModelStore } from "../learning/model-store.ts"
 import { createTracker } from "../tracker.ts"
+import { generatePredictionCsv } from "./prediction-csv.ts"
 import { readRecording } from "./recording.ts"
-import { predictionRows } from "./replay.ts"
 
-const percent = (share: number | null): string => (share === null ? "-" : `${share.toFixed(1)}%`)
+/** With the default buffer, the replay would wait for the disk every few reports. */
+const WRITE_BUFFER_BYTES = 1024 * 1024
 
-const describe = ({ score, meanErrorSeconds, checked, horizons }: Accuracy): string =>
+const formatPercent = (share: number | null): string =>
+  share === null ? "-" : `${share.toFixed(1)}%`
+
+const formatAccuracy = ({ score, meanErrorSeconds, checked, horizons }: Accuracy): string =>
   [
-    `Accuracy ${percent(score)}, mean error ${meanErrorSeconds.toFixed(0)} s, over ${checked} checked predictions.`,
+    `Accuracy ${formatPercent(score)}, mean error ${meanErrorSeconds.toFixed(0)} s, over ${checked} checked predictions.`,
     ...horizons.map(
       ({ fromMinutes, toMinutes, share }) =>
-        `  ${fromMinutes} to ${toMinutes} min away: ${percent(share)}`,
+        `  ${fromMinutes} to ${toMinutes} min away: ${formatPercent(share)}`,
     ),
   ].join("\n")
 
-const replayArrivals = async (gtfs: string, positions: string, out: string): Promise<void> => {
-  const timetable = await readGtfs(gtfs)
-  const time = timetable.timeZone ? timeInZone(timetable.timeZone) : undefined
-  if (!time || Number.isNaN(time.offsetAt(0))) {
-    throw new OperatorError(`${gtfs} has no known agency_timezone in agency.txt.`)
-  }
-  const { reports, skipped } = await readRecording(positions)
-  const tracker = createTracker(timetable, time, createExperience())
-  await pipeline(predictionRows(tracker, reports), createWriteStream(out)).catch(
-    (error: unknown) => {
-      throw new OperatorError(`Cannot write ${out}: ${rootCause(error).message}`)
-    },
+const getAgencyTime = ({ timeZone = "" }: Timetable, gtfsPath: string): TownTime => {
+  const time = timeZone ? timeInZone(timeZone) : undefined
+  if (time && !Number.isNaN(time.offsetAt(0))) return time
+  throw new OperatorError(
+    `Invalid agency_timezone "${timeZone}" in ${gtfsPath}: expected an IANA time zone in agency.txt.`,
   )
+}
 
-  console.log(`Replayed ${reports.length} reports into ${out}.`)
-  if (skipped > 0) console.log(`Unreadable rows skipped: ${skipped}.`)
-  const accuracy = summariseAccuracy(tracker.takeAccuracy())
-  console.log(accuracy ? describe(accuracy) : "No bus was seen reaching a stop.")
+const writeOutput = async (path: string, chunks: Iterable<string>): Promise<void> => {
+  try {
+    await pipeline(chunks, createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES }))
+  } catch (error) {
+    throw new OperatorError(`Cannot write ${path}: ${rootCause(error).message}`)
+  }
+}
+
+const replayArrivals = async (
+  gtfsPath: string,
+  positionsPath: string,
+  outputPath: string,
+): Promise<void> => {
+  if ([resolve(gtfsPath), resolve(positionsPath)].includes(resolve(outputPath))) {
+    throw new OperatorError(`Cannot write ${outputPath}: it is one of the input files.`)
+  }
+  const { reports, rowErrors } = await readRecording(positionsPath)
+  const timetable = await readGtfs(gtfsPath)
+  const tracker = createTracker(timetable, getAgencyTime(timetable, gtfsPath), createModelStore())
+  await writeOutput(outputPath, generatePredictionCsv(tracker, reports))
+
+  console.log(`Replayed ${reports.length} reports into ${outputPath}.`)
+  if (rowErrors.length > 0) console.log(`Skipped rows: ${rowErrors.length}. First: ${rowErrors[0]}`)
+  const accuracy = summariseAccuracy(tracker.drainAccuracy())
+  console.log(
+    accuracy
+      ? formatAccuracy(accuracy)
+      : `No arrival was observed. Check that route_id or trip_id values match ${gtfsPath}.`,
+  )
 }
 
 export const commands: Feature["commands"] = (admin) => {

@@ -6,52 +6,84 @@ import { z } from "zod"
 import { OperatorError, rootCause } from "../../../core/errors.ts"
 import type { BusReport } from "../types.ts"
 
-const YEAR_2100 = 4_102_444_800
+/** 2100-01-01 in epoch seconds. Rejects timestamps in milliseconds. */
+const MAX_TIMESTAMP = 4_102_444_800
 
-const numeric = z.string().min(1).transform(Number)
+/** The required columns, with the format that an error message names. */
+const EXPECTED_FORMATS: Record<string, string> = {
+  timestamp: "epoch seconds",
+  vehicle_id: "a non-empty string",
+  lat: "degrees from -90 to 90",
+  lng: "degrees from -180 to 180",
+}
+
+const numericSchema = z.string().min(1).transform(Number)
 
 const rowSchema = z.object({
-  timestamp: numeric.pipe(z.number().min(0).max(YEAR_2100)),
+  timestamp: numericSchema.pipe(z.number().min(0).max(MAX_TIMESTAMP)),
   vehicle_id: z.string().min(1),
   route_id: z.string().optional(),
   trip_id: z.string().optional(),
-  lat: numeric.pipe(pointSchema.shape.lat),
-  lng: numeric.pipe(pointSchema.shape.lng),
-  bearing: numeric.pipe(z.number()).nullable().catch(null),
+  lat: numericSchema.pipe(pointSchema.shape.lat),
+  lng: numericSchema.pipe(pointSchema.shape.lng),
+  bearing: numericSchema.pipe(z.number()).nullable().catch(null),
 })
 
-const toReport = (record: unknown): BusReport[] => {
-  const row = rowSchema.safeParse(record).data
-  if (!row) return []
-  const { vehicle_id: vehicleId, route_id: lineId, trip_id: tripId, lat, lng, bearing } = row
-  return [{ vehicleId, at: row.timestamp * SECOND, lat, lng, bearing, lineId, tripId }]
+type CsvRow = Record<string, string | undefined>
+
+/** `reports` is sorted by time. `rowErrors` has one message for each skipped row. */
+type Recording = { reports: BusReport[]; rowErrors: string[] }
+
+const validateHeader = (header: string[]): string[] => {
+  const missing = Object.keys(EXPECTED_FORMATS).filter((column) => !header.includes(column))
+  if (missing.length > 0) throw new Error(`missing columns in the header: ${missing.join(", ")}`)
+  return header
 }
 
-const readRecords = async (path: string): Promise<unknown[]> => {
+const readCsvRows = async (path: string): Promise<CsvRow[]> => {
   try {
     const bytes = await readFile(path)
-    return parse(path.endsWith(".gz") ? gunzipSync(bytes) : bytes, {
-      columns: true,
+    return parse<CsvRow>(path.endsWith(".gz") ? gunzipSync(bytes) : bytes, {
+      columns: validateHeader,
       bom: true,
       trim: true,
       skipEmptyLines: true,
       relaxColumnCount: true,
+      relaxQuotes: true,
     })
   } catch (error) {
     throw new OperatorError(`Cannot read ${path}: ${rootCause(error).message}`)
   }
 }
 
-/** A recording's reports in time order, and the number of rows that made no sense. */
-export const readRecording = async (
-  path: string,
-): Promise<{ reports: BusReport[]; skipped: number }> => {
-  const records = await readRecords(path)
-  const reports = records.flatMap(toReport).sort((a, b) => a.at - b.at)
-  if (reports.length === 0) {
-    throw new OperatorError(
-      `${path} has no row with a timestamp (epoch seconds), vehicle_id, lat and lng.`,
-    )
+const toBusReport = (row: z.infer<typeof rowSchema>): BusReport => ({
+  vehicleId: row.vehicle_id,
+  at: row.timestamp * SECOND,
+  lat: row.lat,
+  lng: row.lng,
+  bearing: row.bearing,
+  lineId: row.route_id,
+  tripId: row.trip_id,
+})
+
+const formatRowError = (row: CsvRow, rowNumber: number, error: z.ZodError): string => {
+  const column = String(error.issues[0]?.path[0])
+  const value = JSON.stringify(row[column] ?? "")
+  return `Invalid ${column} ${value} in row ${rowNumber}: expected ${EXPECTED_FORMATS[column]}.`
+}
+
+/** Reads a CSV of vehicle positions, gzipped if `path` ends in ".gz". Invalid rows are skipped. */
+export const readRecording = async (path: string): Promise<Recording> => {
+  const reports: BusReport[] = []
+  const rowErrors: string[] = []
+  for (const [index, row] of (await readCsvRows(path)).entries()) {
+    const result = rowSchema.safeParse(row)
+    if (result.success) reports.push(toBusReport(result.data))
+    // The header is row 1.
+    else rowErrors.push(formatRowError(row, index + 2, result.error))
   }
-  return { reports, skipped: records.length - reports.length }
+  if (reports.length === 0) {
+    throw new OperatorError(`${path} has no valid rows. ${rowErrors[0] ?? ""}`.trimEnd())
+  }
+  return { reports: reports.sort((a, b) => a.at - b.at), rowErrors }
 }
