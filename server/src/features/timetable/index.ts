@@ -1,8 +1,6 @@
-import { SECOND } from "@meydan/contracts"
 import type { Feature } from "../../core/feature.ts"
-import { repeat } from "../../core/repeat.ts"
 import { commands } from "./commands.ts"
-import { refreshTimetable } from "./store.ts"
+import { startTimetablePolling } from "./store.ts"
 
 export { NO_TIMETABLE } from "./assemble.ts"
 export { type ServiceDay, serviceDay, serviceDaysBetween, servicesOn, spanOf } from "./calendar.ts"
@@ -10,13 +8,7 @@ export { addTo } from "./group.ts"
 export { dayIn, timeIn } from "./gtfs/cells.ts"
 export { readGtfs } from "./gtfs/read.ts"
 export * from "./model.ts"
-export { pointAlong } from "./shape.ts"
+export { measureShape, placeStops, pointAlong } from "./shape.ts"
 export { currentTimetable, refreshTimetable, replaceTimetable } from "./store.ts"
 
-export const timetable: Feature = {
-  commands,
-  start: async (deps) => {
-    await refreshTimetable(deps)
-    return repeat(deps.log, "loading the timetable", SECOND, () => refreshTimetable(deps))
-  },
-}
+export const timetable: Feature = { commands, start: startTimetablePolling }

@@ -1,7 +1,6 @@
 import { and, eq, gte } from "drizzle-orm"
-import type { BaseDeps } from "../../core/deps.ts"
 import type { Database, Transaction } from "../../db/connect.ts"
-import { takeTurn } from "../../db/locks.ts"
+import { createDatasetStore } from "../../db/dataset-store.ts"
 import { timetablePatterns, timetables } from "../../db/schema/timetable.ts"
 import { assemble, NO_TIMETABLE } from "./assemble.ts"
 import type { Pattern, Timetable } from "./model.ts"
@@ -16,37 +15,31 @@ import {
 /** Few enough that parsing one batch does not hold up the calls being served. */
 const PATTERNS_PER_QUERY = 10
 
-const loaded = new WeakMap<Database, Timetable>()
+const readTimetableVersion = async (db: Database): Promise<string | undefined> => {
+  const [row] = await db.select({ version: timetables.version }).from(timetables)
+  return row?.version
+}
 
-/** From memory, so it never waits on the database. */
-export const currentTimetable = ({ db }: BaseDeps): Timetable => loaded.get(db) ?? NO_TIMETABLE
-
-/** Swaps the timetable in one transaction. Other processes notice in `refreshTimetable`. */
-export const replaceTimetable = async (
-  { db, clock }: BaseDeps,
+const saveTimetable = async (
+  tx: Transaction,
   timetable: Timetable,
+  importedAt: Date,
 ): Promise<void> => {
   const { version, patterns } = timetable
-  await db.transaction(async (tx) => {
-    await takeTurn(tx, "timetable")
-    await tx.delete(timetables)
+  await tx.delete(timetables)
+  await tx.insert(timetables).values({ version, network: storeNetwork(timetable), importedAt })
+  for (let offset = 0; offset < patterns.length; offset += PATTERNS_PER_QUERY) {
+    const batch = patterns.slice(offset, offset + PATTERNS_PER_QUERY).map(storePattern)
     await tx
-      .insert(timetables)
-      .values({ version, network: storeNetwork(timetable), importedAt: clock.now() })
-    for (let from = 0; from < patterns.length; from += PATTERNS_PER_QUERY) {
-      const batch = patterns.slice(from, from + PATTERNS_PER_QUERY).map(storePattern)
-      await tx
-        .insert(timetablePatterns)
-        .values(batch.map((pattern, index) => ({ version, position: from + index, pattern })))
-    }
-  })
-  loaded.set(db, timetable)
+      .insert(timetablePatterns)
+      .values(batch.map((pattern, index) => ({ version, position: offset + index, pattern })))
+  }
 }
 
 const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]))
 
-const load = async (tx: Transaction): Promise<Timetable> => {
+const loadTimetable = async (tx: Transaction): Promise<Timetable> => {
   const [row] = await tx.select().from(timetables)
   if (!row) return NO_TIMETABLE
   const { version } = row
@@ -66,15 +59,15 @@ const load = async (tx: Transaction): Promise<Timetable> => {
   }
 }
 
-/** Loads the stored timetable, unless it is the one in memory already. */
-export const refreshTimetable = async (deps: BaseDeps): Promise<Timetable> => {
-  const { db } = deps
-  const before = currentTimetable(deps)
-  const [stored] = await db.select({ version: timetables.version }).from(timetables)
-  if ((stored ?? NO_TIMETABLE).version !== before.version) {
-    const timetable = await db.transaction(load, { isolationLevel: "repeatable read" })
-    // This process may itself have stored a newer one meanwhile.
-    if (currentTimetable(deps) === before) loaded.set(db, timetable)
-  }
-  return currentTimetable(deps)
-}
+export const {
+  getCurrent: currentTimetable,
+  replace: replaceTimetable,
+  refresh: refreshTimetable,
+  startPolling: startTimetablePolling,
+} = createDatasetStore({
+  name: "timetable",
+  empty: NO_TIMETABLE,
+  readVersion: readTimetableVersion,
+  load: loadTimetable,
+  save: saveTimetable,
+})
