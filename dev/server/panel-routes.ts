@@ -6,7 +6,7 @@ import type { Deps } from "../../server/src/core/deps.ts"
 import { issueCode } from "../../server/src/features/auth/codes.ts"
 import { type PanelState, TEST_LOGINS } from "../panel-protocol.ts"
 import { addressOf } from "../sample/people.ts"
-import { basemap } from "./basemap.ts"
+import { buildBasemap } from "./basemap.ts"
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/
 
@@ -21,7 +21,7 @@ export const panelRoutes = (deps: Deps, state: PanelState): App => {
     }),
   )
   app.get("/dev/state", (c) => c.json(state))
-  app.get("/dev/basemap", (c) => c.json(basemap(deps)))
+  app.get("/dev/basemap", (c) => c.json(buildBasemap(deps)))
   app.put("/dev/bus-feed", async (c) => {
     state.busFeedCut = z.object({ cut: z.boolean() }).parse(await c.req.json()).cut
     return c.json(state)

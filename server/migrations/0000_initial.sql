@@ -394,6 +394,19 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_once_per_turn" UNIQUE("campaign_id","user_id","turn")
 );
 --> statement-breakpoint
+CREATE TABLE "street_batches" (
+	"version" text NOT NULL,
+	"position" integer NOT NULL,
+	"edges" json NOT NULL,
+	CONSTRAINT "street_batches_version_position_pk" PRIMARY KEY("version","position")
+);
+--> statement-breakpoint
+CREATE TABLE "street_networks" (
+	"version" text PRIMARY KEY NOT NULL,
+	"attribution" text,
+	"imported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quiz_attempts" (
 	"user_id" uuid NOT NULL,
 	"task_id" uuid NOT NULL,
@@ -472,6 +485,7 @@ ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_shop_id_shops_id_fk" FOREIGN K
 ALTER TABLE "shops" ADD CONSTRAINT "shops_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "street_batches" ADD CONSTRAINT "street_batches_version_street_networks_version_fk" FOREIGN KEY ("version") REFERENCES "public"."street_networks"("version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

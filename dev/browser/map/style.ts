@@ -95,6 +95,8 @@ export const mapStyle = (): StyleSpecification => ({
     stroke("river", WATER, 2.5, 80),
     stroke("runway", "#D5D6DB", 3, 80),
     stroke("ferry", "#7FB2D6", 1, 2),
+    stroke("path", "#D3CEC3", 0.2, 3),
+    stroke("steps", "#D3CEC3", 0.2, 3),
     stroke("street", "#DFDCD5", 0.6, 17),
     stroke("avenue", "#E3D3AE", 2.4, 30),
     stroke("street", "#FFFFFF", 0.4, 14.5),

@@ -36,6 +36,7 @@ export const ROUTES_BY_RULE = {
     "GET /stops",
     "GET /stops/{id}/timetable",
     "GET /stops/{id}/arrivals",
+    "GET /route",
     "GET /arrivals",
     "GET /buses/vehicles",
     "GET /buses/vehicles/{id}",

@@ -1,0 +1,49 @@
+import polyline from "@googlemaps/polyline-codec"
+import { METRES_PER_DEGREE, type Point } from "@meydan/contracts"
+import Flatbush from "flatbush"
+import { eachInSlices } from "../../core/slices.ts"
+import { pointAlong, type ShapePoint } from "../timetable/index.ts"
+
+export const encodePolyline = (points: Point[]): string => polyline.encode(points)
+
+export const getShapeLength = (shape: readonly ShapePoint[]): number => shape.at(-1)?.along ?? 0
+
+/** The part of `shape` between two distances along it, reversed when `startMetres > endMetres`. */
+export const sliceShape = (
+  shape: readonly ShapePoint[],
+  startMetres: number,
+  endMetres: number,
+): Point[] => {
+  if (startMetres > endMetres) return sliceShape(shape, endMetres, startMetres).reverse()
+  return [
+    pointAlong(shape, startMetres),
+    ...shape.filter(({ along }) => along > startMetres && along < endMetres),
+    pointAlong(shape, endMetres),
+  ]
+}
+
+/** Returns the items whose bounding box comes within `radiusMetres` of `centre` on each axis. */
+export type SpatialSearch<Item> = (centre: Point, radiusMetres: number) => Item[]
+
+export const buildSpatialSearch = async <Item>(
+  items: readonly Item[],
+  getPoints: (item: Item) => readonly Point[],
+): Promise<SpatialSearch<Item>> => {
+  if (items.length === 0) return () => []
+  const tree = new Flatbush(items.length)
+  await eachInSlices(items, (item) => {
+    const lats = getPoints(item).map(({ lat }) => lat)
+    const lngs = getPoints(item).map(({ lng }) => lng)
+    tree.add(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats))
+  })
+  tree.finish()
+
+  return ({ lat, lng }, radiusMetres) => {
+    const latRadius = radiusMetres / METRES_PER_DEGREE
+    const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180)
+    return tree
+      .search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius)
+      .map((index) => items[index])
+      .filter((item) => item !== undefined)
+  }
+}

@@ -1,0 +1,59 @@
+import { beforeAll, describe, expect, test } from "vitest"
+import { runAdmin } from "../../../dev/processes.ts"
+import { streetStore } from "../../../server/src/features/routing/index.ts"
+import { encodeOsmPbf } from "../../support/osm.ts"
+import { buildStreets, toPoint, writeTemporaryFile } from "../../support/routing.ts"
+import { suiteServer } from "../../support/suite.ts"
+import { getInstructions, getRoute, importTimetable, STREETS } from "./support.ts"
+
+const SERVER_OPTIONS = { ports: { vehicleFeed: undefined } }
+const WALK = { from: [2500, 0], to: [3000, 500], mode: "walk" }
+const BUS = { from: [-250, 0], to: [3000, 3250], mode: "bus" }
+
+describe("before any streets are imported", () => {
+  const server = suiteServer(SERVER_OPTIONS)
+  beforeAll(() => importTimetable(server))
+
+  test("a walk is labelled as a straight-line estimate", async () => {
+    const response = await getRoute(server, WALK)
+    expect(response.body).toMatchObject({ estimated: true, attribution: null })
+    expect(getInstructions(response)[0]).toBe("Walk north-east (straight-line estimate)")
+  })
+
+  test("a bus route is planned with estimated walks", async () => {
+    const { status, body } = await getRoute(server, BUS)
+    expect([status, body.estimated]).toEqual([200, true])
+  })
+})
+
+describe("import-streets", () => {
+  const server = suiteServer(SERVER_OPTIONS)
+  beforeAll(() => importTimetable(server))
+
+  const PBF = encodeOsmPbf(
+    STREETS.map(({ name, path }) => ({
+      tags: { name, highway: "residential" },
+      points: path.map(toPoint),
+    })),
+  )
+  const runImport = (content) =>
+    runAdmin(["import-streets", writeTemporaryFile("town.osm.pbf", content)], server.env)
+
+  test("a running server routes on the imported streets and credits OpenStreetMap", async () => {
+    const { code, stdout } = await runImport(PBF)
+    expect([code, stdout]).toEqual([0, expect.stringContaining("Imported 9.6 km of streets")])
+    for (const request of [WALK, BUS]) {
+      await expect
+        .poll(async () => (await getRoute(server, request)).body)
+        .toMatchObject({ estimated: false, attribution: "© OpenStreetMap (ODbL)" })
+    }
+  })
+
+  test("a truncated file fails and leaves the stored streets unchanged", async () => {
+    const streets = await buildStreets(STREETS)
+    await streetStore.replace(server.deps, streets)
+    const { code, stderr } = await runImport(PBF.subarray(0, -20))
+    expect([code, stderr]).toEqual([1, expect.stringContaining("Cannot read")])
+    expect((await streetStore.refresh(server.deps)).version).toBe(streets.version)
+  })
+})
