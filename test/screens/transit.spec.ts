@@ -27,11 +27,11 @@ scene("bus-stop-timetable", {
 })
 
 scene("bus-followed", {
-  open: TOWN_HALL,
+  open: "buses?stopId=115",
   steps: (page, t) =>
     page
       .getByRole("button", { name: t("bus_live") })
-      .last()
+      .nth(1)
       .click(),
 })
 

@@ -18,7 +18,7 @@ setWorkerUrl("/maplibre-gl-worker.mjs")
 
 /** MapLibre's tiles are 512 points wide, so its zoom is one less than the app's. */
 const ZOOM_SHIFT = 1
-const MARGIN = 40
+const MARGIN = 32
 
 const plain = ({ lat, lng }: Point): Point => ({ lat, lng })
 

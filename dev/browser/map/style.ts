@@ -101,19 +101,20 @@ export const mapStyle = (): StyleSpecification => ({
     stroke("avenue", "#E3D3AE", 2.4, 30),
     stroke("street", "#FFFFFF", 0.4, 14.5),
     stroke("avenue", "#FFF7DF", 1.4, 27),
-    path("path edges", false, { "line-color": colors.surface, "line-width": 8 }),
-    path("paths", false, {}),
-    path("dashed paths", true, { "line-dasharray": [0.1, 1.8] }),
+
     names("street", colors.muted, [14.5], { ...ALONG, "text-size": 9.5 }),
     names("ferry", WATER_TEXT, [12], { ...ALONG, "text-size": 10 }),
     names("river", WATER_TEXT, [13], ALONG),
     names("avenue", "#5C5340", [12.5], ALONG),
     names("park", "#3E7339", [13.5], { "text-max-width": 6 }),
     names("strait", WATER_TEXT, [9], { "text-size": 13, "text-max-width": 6 }),
-    names("district", colors.muted, [10, 14.5], {
+    names("district", colors.muted, [11.3, 14.5], {
       "text-font": [fonts.semibold],
       "text-size": 10,
       "text-letter-spacing": 0.1,
     }),
+    path("path edges", false, { "line-color": colors.surface, "line-width": 8 }),
+    path("paths", false, {}),
+    path("dashed paths", true, { "line-dasharray": [0.1, 1.8] }),
   ],
 })

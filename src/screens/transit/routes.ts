@@ -6,7 +6,8 @@ import LineScreen from "./LineScreen/LineScreen"
 export type TransitParams = {
   /** `stopId` marks a stop on the ladder, and opens the direction that calls there. */
   Line: { id: string; direction?: Direction; stopId?: string }
-  BusSearch: undefined
+  /** Without `autoFocus`, the keyboard stays closed so that the list of lines is visible. */
+  BusSearch: { autoFocus?: boolean } | undefined
 }
 
 export const transitRoutes: Routes<TransitParams> = {

@@ -12,8 +12,8 @@ import { useBusWords } from "../hooks/useBusWords"
 import type { MapSelection } from "../hooks/useOpenBusMap"
 import type { Bus } from "../hooks/useVehicles"
 
-/** More than this many would hide each other, and be too many for a phone to slide at once. */
-const CROWD = 60
+/** Above this count, bus markers have no label or animation: labels overlap and frames drop. */
+const MAX_DETAILED_MARKERS = 60
 
 export type MapScene = {
   stop?: Stop
@@ -55,17 +55,18 @@ export const useBusMarkers = (
 
   return useMemo(() => {
     if (!viewport) return []
-    const drawn = buses.filter(
+    const visibleBuses = buses.filter(
       (bus) =>
         bus.vehicleId === vehicleId ||
         (inView(bus, viewport) && (!lineId || bus.lineId === lineId)),
     )
-    return drawn.map((bus) => {
+    return visibleBuses.map((bus) => {
       const followed = bus.vehicleId === vehicleId
-      const named = followed || drawn.length <= CROWD
+      const isDetailed = followed || visibleBuses.length <= MAX_DETAILED_MARKERS
+      const named = followed || (isDetailed && !lineId)
       return {
         ...busMarker(t, bus, lookOfLine(lines, bus.lineId), { named, followed }),
-        glide: named ? glide : 0,
+        glide: isDetailed ? glide : 0,
         onPress: () => onSelect({ vehicleId: bus.vehicleId }),
       }
     })

@@ -1,5 +1,4 @@
 import type { Line, Stop } from "@meydan/contracts"
-import { useNavigation } from "@react-navigation/native"
 import AppText from "components/AppText/AppText"
 import Button from "components/Button/Button"
 import EmptyState from "components/EmptyState/EmptyState"
@@ -11,6 +10,7 @@ import { useBusLines, useBusStops } from "hooks/useBusNetwork"
 import { useFormat } from "hooks/useFormat"
 import BusFront from "lucide-react-native/icons/bus-front"
 import SearchX from "lucide-react-native/icons/search-x"
+import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { searchOver } from "utils/transit/search"
@@ -21,18 +21,17 @@ import StopResult from "./components/StopResult"
 
 type Row = { id: string } & ({ heading: string } | { line: Line } | { stop: Stop })
 
-const under = (heading: string, rows: Row[]): Row[] =>
+const createSection = (heading: string, rows: Row[]): Row[] =>
   rows.length > 0 ? [{ id: heading, heading }, ...rows] : []
-const lineRow = (line: Line): Row => ({ id: `line ${line.id}`, line })
-const stopRow = (stop: Stop): Row => ({ id: `stop ${stop.id}`, stop })
+const toLineRow = (line: Line): Row => ({ id: `line ${line.id}`, line })
+const toStopRow = (stop: Stop): Row => ({ id: `stop ${stop.id}`, stop })
 
-/** Searches the kept lists, so it is instant and works offline. It opens on the lines. */
-const BusSearchScreen = (): ReactElement => {
+/** Searches the cached lines and stops, so it works offline. An empty query lists every line. */
+const BusSearchScreen = ({ navigation, route }: ScreenProps<"BusSearch">): ReactElement => {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const format = useFormat()
-  const [typed, setTyped] = useState("")
-  const query = useDeferredValue(typed.trim())
+  const [searchText, setSearchText] = useState("")
+  const query = useDeferredValue(searchText.trim())
   const lines = useBusLines()
   const stops = useBusStops()
   const favourites = useFavouriteStops()
@@ -48,9 +47,9 @@ const BusSearchScreen = (): ReactElement => {
   )
   const rows = useMemo(
     () => [
-      ...under(t("bus_favourites"), query ? [] : favourites.map(stopRow)),
-      ...under(t("bus_lines"), findLines(query).map(lineRow)),
-      ...under(t("bus_stops"), query ? findStops(query).map(stopRow) : []),
+      ...createSection(t("bus_favourites"), query ? [] : favourites.map(toStopRow)),
+      ...createSection(t("bus_lines"), findLines(query).map(toLineRow)),
+      ...createSection(t("bus_stops"), query ? findStops(query).map(toStopRow) : []),
     ],
     [query, favourites, findLines, findStops, t],
   )
@@ -100,7 +99,14 @@ const BusSearchScreen = (): ReactElement => {
     <Screen
       layout="fixed"
       updatedAt={stops.fulfilledTimeStamp}
-      centre={<SearchPill autoFocus hint={t("bus_search")} value={typed} onChange={setTyped} />}
+      centre={
+        <SearchPill
+          autoFocus={route.params?.autoFocus === true}
+          hint={t("bus_search")}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
     >
       <QueryView<unknown> query={lines.currentData ? stops : lines}>
         {/* The key takes each new search back to its first result. */}

@@ -62,7 +62,7 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
           />
         </View>
         {view === "stops" ? (
-          <Ladder line={line} way={way} markedStopId={stopId} />
+          <Ladder line={line} way={way} selectedStopId={stopId} />
         ) : (
           <LineTimetable way={way} />
         )}

@@ -1,17 +1,29 @@
+import { DAY, SECOND, type Stop } from "@meydan/contracts"
 import GroupedCard from "components/GroupedCard/GroupedCard"
 import { useBusStops } from "hooks/useBusNetwork"
 import { usePosition } from "hooks/usePosition"
 import { useTown } from "hooks/useTown"
-import { type ReactElement, useMemo } from "react"
+import { type ReactElement, useEffect, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { boardingStops, subjectsOf } from "utils/transit/stops"
+import { transitApi } from "services/api/transit"
 import { nearestTo } from "utils/transit/geography"
+import { boardingStops, subjectsOf } from "utils/transit/stops"
+import { useToday } from "../hooks/useBusClock"
 import { useBusStatus } from "../hooks/useBusStatus"
 import { useFavouriteStops } from "../hooks/useFavouriteStops"
 import { useOpenBusMap } from "../hooks/useOpenBusMap"
 import ServiceNotices from "./ServiceNotices"
 import StopSummaries from "./StopSummaries"
+
+/** Caches today's timetable of each stop, which is the fallback for its arrivals when offline. */
+const usePrefetchTimetables = (stops: Stop[]): void => {
+  const day = useToday()
+  const prefetchTimetable = transitApi.usePrefetch("stopTimetable", { ifOlderThan: DAY / SECOND })
+  useEffect(() => {
+    for (const stop of stops) void prefetchTimetable({ stopId: stop.id, day })
+  }, [stops, day, prefetchTimetable])
+}
 
 /** Home's next buses: at the saved stops, or else the nearest, or else the one in the town centre. */
 const FavouriteStops = (): ReactElement | null => {
@@ -20,18 +32,19 @@ const FavouriteStops = (): ReactElement | null => {
   const { centre } = useTown()
   const { point, permission } = usePosition()
   const favourites = useFavouriteStops()
-  const all = useBusStops().currentData
-  // The status tells of a town's first import, which must be heard while there is nothing to show.
+  const allStops = useBusStops().currentData
+  // Polls the status even while this renders null, so that the first timetable import is detected.
   useBusStatus()
+  usePrefetchTimetables(favourites)
 
   const { stops, title } = useMemo(() => {
     if (favourites.length > 0) return { stops: favourites, title: "bus_favourites" as const }
-    const choices = permission === null ? [] : boardingStops(all ?? [])
-    const nearest = point ? nearestTo(point, choices, 1) : []
+    const candidates = permission === null ? [] : boardingStops(allStops ?? [])
+    const nearest = point ? nearestTo(point, candidates, 1) : []
     return nearest.length > 0
       ? { stops: nearest, title: "bus_nearest_stop" as const }
-      : { stops: nearestTo(centre, choices, 1), title: "bus_central_stop" as const }
-  }, [favourites, all, point, permission, centre])
+      : { stops: nearestTo(centre, candidates, 1), title: "bus_central_stop" as const }
+  }, [favourites, allStops, point, permission, centre])
   if (stops.length === 0) return null
 
   return (

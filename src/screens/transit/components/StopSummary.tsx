@@ -15,7 +15,7 @@ import { type Boards, useUpcoming } from "../hooks/useStopBoards"
 import SourceMark from "./SourceMark"
 
 /** A rider saves a stop for one line, which need not be among the soonest. */
-const LINES_SHOWN = { saved: 6, other: 3 }
+const MAX_LINE_COUNT = { saved: 6, other: 3 }
 
 const Heading = memo(({ stop, saved }: { stop: Stop; saved: boolean }): ReactElement => {
   const format = useFormat()
@@ -45,19 +45,19 @@ type RowProps = {
   headsign: string
   source: Source
   wait: string
-  afterwards?: string
+  caption?: string
 }
 
-const NextBus = memo(({ headsign, source, wait, afterwards, ...line }: RowProps): ReactElement => (
+const NextBus = memo(({ headsign, source, wait, caption, ...line }: RowProps): ReactElement => (
   <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
     <LineBadge line={line} />
     <View className="min-w-[5.5rem] flex-1">
       <AppText variant="secondary" weight={500} numberOfLines={1}>
         {headsign}
       </AppText>
-      {afterwards ? (
+      {caption ? (
         <AppText variant="caption" tone="muted" numberOfLines={1}>
-          {afterwards}
+          {caption}
         </AppText>
       ) : null}
     </View>
@@ -81,14 +81,14 @@ const StopSummary = ({ stop, boards, lineId, onPress }: Props): ReactElement => 
   const arrivals = useUpcoming(stop.id, boards)?.filter((bus) => !lineId || bus.lineId === lineId)
 
   const rows = byService(arrivals ?? [])
-    .slice(0, LINES_SHOWN[saved ? "saved" : "other"])
+    .slice(0, MAX_LINE_COUNT[saved ? "saved" : "other"])
     .map(({ next, later }) => ({
       key: `${next.lineId} ${next.headsign}`,
       ...next.line,
       headsign: next.headsign,
       source: sourceOf(next, now),
       wait: words.wait(next.arrivesAt, now),
-      afterwards: next.lastBus
+      caption: next.lastBus
         ? t("bus_last")
         : later && t("bus_then", { wait: words.wait(later.arrivesAt, now) }),
     }))
@@ -96,7 +96,7 @@ const StopSummary = ({ stop, boards, lineId, onPress }: Props): ReactElement => 
 
   return (
     <Tap aria-busy={loading} onPress={onPress} className="gap-2.5 px-4 py-3.5">
-      <Heading stop={stop} />
+      <Heading stop={stop} saved={saved} />
       {rows.map(({ key, ...row }) => (
         <NextBus key={key} {...row} />
       ))}

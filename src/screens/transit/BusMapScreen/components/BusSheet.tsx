@@ -15,6 +15,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useVehicleQuery } from "services/api/transit"
 import { failureOf } from "services/failure"
+import LadderBusRow from "../../components/LadderBusRow"
 import LadderRow from "../../components/LadderRow"
 import { lookOfLine } from "../../components/lineLooks"
 import ServiceNotices from "../../components/ServiceNotices"
@@ -44,11 +45,11 @@ const BusSheet = ({ vehicleId, stopId, onSelect, onClose }: Props): ReactElement
 
   const { data: bus, error } = query
   const freshness = bus ? freshnessOf(bus.timestamp, now) : "gone"
-  const close = <IconButton icon={X} label={t("close")} onPress={onClose} />
+  const closeButton = <IconButton icon={X} label={t("close")} onPress={onClose} />
 
   if (!bus || freshness === "gone" || (error && failureOf(error).code === "not_found")) {
     return (
-      <MapSheet title={t("bus_vehicle")} actions={close}>
+      <MapSheet title={t("bus_vehicle")} actions={closeButton}>
         {query.isLoading ? (
           <Skeleton />
         ) : (
@@ -59,14 +60,14 @@ const BusSheet = ({ vehicleId, stopId, onSelect, onClose }: Props): ReactElement
   }
 
   const { lineId, headsign, nextStops, direction } = bus
-  const look = lookOfLine(lines, lineId)
+  const badge = lookOfLine(lines, lineId)
   const line = lines?.find(({ id }) => id === lineId)
   return (
     <MapSheet
       title={headsign ?? t("bus_vehicle")}
       subtitle={t("bus_position_age", { age: words.age(bus.timestamp, now) })}
-      leading={<LineBadge line={look} size="large" />}
-      actions={close}
+      leading={<LineBadge line={badge} />}
+      actions={closeButton}
     >
       <ServiceNotices
         lineIds={line && [line.id]}
@@ -74,17 +75,17 @@ const BusSheet = ({ vehicleId, stopId, onSelect, onClose }: Props): ReactElement
         className="px-4 pt-3"
       />
       <View className="pt-3">
+        {nextStops.length > 0 && <LadderBusRow line={badge} isStale={freshness === "stale"} />}
         {nextStops.map((next, index) => (
           <LadderRow
             // Counted from the end, so that a row keeps its key as the bus passes stops.
             key={nextStops.length - index}
-            line={look}
+            colour={badge.colour}
             stopId={next.stopId}
             name={next.name}
-            detail={words.wait(next.arrivesAt, now)}
-            bus={index === 0 ? freshness : undefined}
-            last={index === nextStops.length - 1}
-            marked={next.stopId === stopId}
+            timeLabel={words.wait(next.arrivesAt, now)}
+            isLast={index === nextStops.length - 1}
+            isSelected={next.stopId === stopId}
             onOpen={openStop}
           />
         ))}

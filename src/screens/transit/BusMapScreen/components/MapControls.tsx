@@ -25,7 +25,10 @@ const MapControls = ({ lineId, onSelect }: Props): ReactElement => {
     <>
       <View className="flex-row items-center gap-2 px-4 pt-2">
         <View className="flex-1">
-          <SearchPill hint={t("bus_search")} onPress={() => navigation.navigate("BusSearch")} />
+          <SearchPill
+            hint={t("bus_search")}
+            onPress={() => navigation.navigate("BusSearch", { autoFocus: true })}
+          />
         </View>
         <IconButton
           floating

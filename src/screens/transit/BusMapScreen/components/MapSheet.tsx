@@ -53,7 +53,12 @@ const MapSheet = ({ title, subtitle, leading, actions, children }: Props): React
       <View className="-mt-1 min-h-[52px] flex-row items-center gap-2.5 pb-2 pl-4 pr-1.5">
         {leading}
         <View className="flex-1">
-          <AppText role="heading" variant="tab" weight={700} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={leading ? "header" : "tab"}
+            weight={700}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           {subtitle ? (

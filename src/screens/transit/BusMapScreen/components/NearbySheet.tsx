@@ -4,7 +4,6 @@ import IconButton from "components/IconButton/IconButton"
 import LineBadge from "components/LineBadge/LineBadge"
 import MenuRow from "components/MenuRow/MenuRow"
 import Notice from "components/Notice/Notice"
-import QueryView from "components/QueryView/QueryView"
 import { useBusLines, useBusStops } from "hooks/useBusNetwork"
 import { useAppSelector } from "hooks/useStore"
 import { useTown } from "hooks/useTown"
@@ -18,9 +17,10 @@ import { boardingStops, stopsOnLine, subjectsOf } from "utils/transit/stops"
 import ServiceNotices from "../../components/ServiceNotices"
 import StopSummaries from "../../components/StopSummaries"
 import MapSheet, { type SheetActions } from "./MapSheet"
+import SheetFallback from "./SheetFallback"
 
-const STOPS_LISTED = 5
-const AT_THE_USER_METRES = 150
+const MAX_NEARBY_STOPS = 5
+const NEAR_USER_METRES = 150
 
 type Props = SheetActions & {
   /** The middle of the map: dragging it elsewhere lists the stops there. */
@@ -38,14 +38,14 @@ const NearbySheet = ({ around, lineId, onSelect, onClose }: Props): ReactElement
   const line = useBusLines().currentData?.find(({ id }) => id === lineId)
 
   const nearby = useMemo(() => {
-    const choices = boardingStops(stopsOnLine(stops.currentData ?? [], line?.id))
-    // A whole line is in view when it is chosen, so what matters is where the user can catch it.
-    const from = line ? (user ?? around) : around
-    return from ? nearestTo(from, choices, STOPS_LISTED, line && Infinity) : []
+    const candidates = boardingStops(stopsOnLine(stops.currentData ?? [], line?.id))
+    // A line filter fits the whole line in the viewport, so sort by distance from the user instead.
+    const origin = line ? (user ?? around) : around
+    return origin ? nearestTo(origin, candidates, MAX_NEARBY_STOPS, line && Infinity) : []
   }, [stops.currentData, line, user, around])
 
-  const list = (all: Stop[]): ReactElement => {
-    if (all.length === 0) {
+  const renderStops = (allStops: Stop[]): ReactElement => {
+    if (allStops.length === 0) {
       return (
         <Notice title={t("bus_no_timetable")} text={t("bus_no_timetable_hint")} className="m-4" />
       )
@@ -72,15 +72,16 @@ const NearbySheet = ({ around, lineId, onSelect, onClose }: Props): ReactElement
     )
   }
 
-  const atUser = user && around && metresBetween(user, around) < AT_THE_USER_METRES
+  const isNearUser = user && around && metresBetween(user, around) < NEAR_USER_METRES
   const header = line
     ? {
-        title: line.longName || t("bus_line_title", { line: line.name }),
-        leading: <LineBadge line={line} size="large" />,
+        title: t("bus_line_title", { line: line.name }),
+        subtitle: line.longName,
+        leading: <LineBadge line={line} />,
         actions: <IconButton icon={X} label={t("close")} onPress={onClose} />,
       }
     : {
-        title: t(atUser ? "bus_stops_near_you" : "bus_stops_here"),
+        title: t(isNearUser ? "bus_stops_near_you" : "bus_stops_here"),
         actions: (
           <IconButton
             icon={List}
@@ -92,7 +93,7 @@ const NearbySheet = ({ around, lineId, onSelect, onClose }: Props): ReactElement
 
   return (
     <MapSheet {...header}>
-      <QueryView query={stops}>{list}</QueryView>
+      {stops.currentData ? renderStops(stops.currentData) : <SheetFallback query={stops} />}
     </MapSheet>
   )
 }

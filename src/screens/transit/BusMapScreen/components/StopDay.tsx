@@ -1,4 +1,4 @@
-import { epochOf, MINUTE, type StopTimetable } from "@meydan/contracts"
+import { type Day, epochOf, HOUR, MINUTE, type StopTimetable } from "@meydan/contracts"
 import AppText from "components/AppText/AppText"
 import LineBadge from "components/LineBadge/LineBadge"
 import Notice from "components/Notice/Notice"
@@ -11,24 +11,42 @@ import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { colors } from "theme"
+import { timetableOn } from "utils/transit/departures"
 import HourGrid from "../../components/HourGrid"
 
 type Row = StopTimetable["rows"][number]
 
-const ServiceDay = ({ row, alone }: { row: Row; alone: boolean }): ReactElement => {
+const MAX_ALL_DAY_GAP_MS = HOUR
+
+/** True if no gap between departures exceeds an hour, including the gap to the next day's first. */
+const isAllDayService = ({ departures }: Row): boolean => {
+  const times = departures.map(epochOf)
+  const nextDayStart = (times[0] ?? 0) + 24 * HOUR
+  return times.every(
+    (time, index) => (times[index + 1] ?? nextDayStart) - time <= MAX_ALL_DAY_GAP_MS,
+  )
+}
+
+const TimetableSection = ({
+  row,
+  isInitiallyExpanded,
+}: {
+  row: Row
+  isInitiallyExpanded: boolean
+}): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const now = useNow(MINUTE)
-  const [open, setOpen] = useState(alone)
-  const Chevron = open ? ChevronUp : ChevronDown
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded)
+  const Chevron = isExpanded ? ChevronUp : ChevronDown
   const times = row.departures.map((departure) => ({ time: format.clock(departure) }))
   const next = times[row.departures.findIndex((departure) => epochOf(departure) >= now)]
 
   return (
     <View className="ml-4 border-b border-hairline pr-4">
       <Tap
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
         className="flex-row items-center gap-2.5 py-2.5"
       >
         <LineBadge line={row.line} />
@@ -37,15 +55,17 @@ const ServiceDay = ({ row, alone }: { row: Row; alone: boolean }): ReactElement 
             {row.headsign}
           </AppText>
           <AppText variant="caption" tone="muted">
-            {t("bus_first_and_last", {
-              first: times[0]?.time,
-              last: times[times.length - 1]?.time,
-            })}
+            {isAllDayService(row)
+              ? t("bus_all_day")
+              : t("bus_first_and_last", {
+                  first: times[0]?.time,
+                  last: times[times.length - 1]?.time,
+                })}
           </AppText>
         </View>
         <Chevron size={20} color={colors.muted} />
       </Tap>
-      {open && (
+      {isExpanded && (
         <View className="pb-4">
           <HourGrid departures={times} next={next} />
         </View>
@@ -54,14 +74,19 @@ const ServiceDay = ({ row, alone }: { row: Row; alone: boolean }): ReactElement 
   )
 }
 
-/** A stop's whole day, folded by line and destination. */
-const StopDay = ({ rows }: { rows: Row[] }): ReactElement => {
+/** A stop's departures on `day`, in one collapsible section for each line and headsign. */
+const StopDay = ({ timetable, day }: { timetable: StopTimetable; day: Day }): ReactElement => {
   const { t } = useTranslation()
+  const rows = timetableOn(day, timetable)
   if (rows.length === 0) return <Notice text={t("bus_no_trips_today")} className="m-4" />
   return (
     <>
       {rows.map((row) => (
-        <ServiceDay key={`${row.lineId} ${row.headsign}`} row={row} alone={rows.length === 1} />
+        <TimetableSection
+          key={`${row.lineId} ${row.headsign}`}
+          row={row}
+          isInitiallyExpanded={rows.length === 1}
+        />
       ))}
     </>
   )

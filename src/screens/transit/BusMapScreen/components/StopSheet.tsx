@@ -2,7 +2,6 @@ import type { Stop } from "@meydan/contracts"
 import { useNavigation } from "@react-navigation/native"
 import IconButton from "components/IconButton/IconButton"
 import MenuRow from "components/MenuRow/MenuRow"
-import QueryView from "components/QueryView/QueryView"
 import Segments from "components/Segments/Segments"
 import { useBusStops } from "hooks/useBusNetwork"
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right"
@@ -12,13 +11,13 @@ import { type ReactElement, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useStopTimetableQuery } from "services/api/transit"
-import { timetableOn } from "utils/transit/departures"
 import { subjectsOf, twinsOf } from "utils/transit/stops"
 import ServiceNotices from "../../components/ServiceNotices"
 import { useToday } from "../../hooks/useBusClock"
 import { useBusWords } from "../../hooks/useBusWords"
 import FavouriteButton from "./FavouriteButton"
 import MapSheet, { type SheetActions } from "./MapSheet"
+import SheetFallback from "./SheetFallback"
 import StopArrivals from "./StopArrivals"
 import StopDay from "./StopDay"
 
@@ -28,10 +27,16 @@ const StopSheet = ({ stop, onSelect, onClose }: SheetActions & { stop: Stop }): 
   const words = useBusWords()
   const day = useToday()
   const [view, setView] = useState<"arrivals" | "day">("arrivals")
-  // Asked for at once, since it is what the arrivals fall back on when the connection goes.
-  const timetable = useStopTimetableQuery({ stopId: stop.id, day })
+  // Fetched on mount, because the arrivals fall back to the cached timetable when offline.
+  const timetableQuery = useStopTimetableQuery({ stopId: stop.id, day })
   const stops = useBusStops().currentData
-  const twins = useMemo(() => twinsOf(stop, stops ?? []), [stop, stops])
+  const oppositeStops = useMemo(() => twinsOf(stop, stops ?? []), [stop, stops])
+
+  const timetableView = timetableQuery.currentData ? (
+    <StopDay timetable={timetableQuery.currentData} day={day} />
+  ) : (
+    <SheetFallback query={timetableQuery} />
+  )
 
   return (
     <MapSheet
@@ -59,17 +64,15 @@ const StopSheet = ({ stop, onSelect, onClose }: SheetActions & { stop: Stop }): 
       {view === "arrivals" ? (
         <StopArrivals stop={stop} onFollow={(vehicleId) => onSelect({ vehicleId })} />
       ) : (
-        <QueryView query={timetable}>
-          {(kept) => <StopDay rows={timetableOn(day, kept)} />}
-        </QueryView>
+        timetableView
       )}
-      {twins.map((twin) => (
+      {oppositeStops.map((oppositeStop) => (
         <MenuRow
-          key={twin.id}
+          key={oppositeStop.id}
           icon={ArrowLeftRight}
           label={t("bus_other_side")}
-          hint={words.side(twin)}
-          onPress={() => onSelect({ stopId: twin.id })}
+          hint={words.side(oppositeStop)}
+          onPress={() => onSelect({ stopId: oppositeStop.id })}
         />
       ))}
       <MenuRow

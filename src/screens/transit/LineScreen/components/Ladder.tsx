@@ -1,12 +1,15 @@
-import { type ReactElement, useCallback } from "react"
+import { Fragment, type ReactElement, useCallback } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import LadderBusRow from "../../components/LadderBusRow"
 import LadderRow from "../../components/LadderRow"
 import { useOpenBusMap } from "../../hooks/useOpenBusMap"
 import { type LineWay, useBusesOn } from "../useBusesOn"
 
-/** A direction's stops in order, with each bus above the stop that it reaches next. */
-const Ladder = ({ line, way, markedStopId }: LineWay & { markedStopId?: string }): ReactElement => {
+type Props = LineWay & { selectedStopId?: string }
+
+/** A direction's stops in order, with each bus above its next stop. */
+const Ladder = ({ line, way, selectedStopId }: Props): ReactElement => {
   const { t } = useTranslation()
   const openMap = useOpenBusMap()
   const { buses } = useBusesOn({ line, way })
@@ -15,27 +18,38 @@ const Ladder = ({ line, way, markedStopId }: LineWay & { markedStopId?: string }
     [openMap, line.id],
   )
 
-  const busBefore = (index: number): "fresh" | "stale" | undefined => {
-    const coming = buses.filter(({ ladderPosition = NaN }) => Math.ceil(ladderPosition) === index)
-    if (coming.length === 0) return undefined
-    return coming.every(({ stale }) => stale) ? "stale" : "fresh"
-  }
+  const renderApproachingBuses = (stopIndex: number): ReactElement[] =>
+    buses
+      .filter(
+        ({ ladderPosition }) =>
+          ladderPosition !== undefined && Math.ceil(ladderPosition) === stopIndex,
+      )
+      .map(({ vehicleId, stale }) => (
+        <LadderBusRow
+          key={vehicleId}
+          line={line}
+          isStale={stale}
+          isAtOrigin={stopIndex === 0}
+          onFollow={() => openMap({ vehicleId, lineId: line.id })}
+        />
+      ))
 
   return (
     <View>
       {way.stops.map(({ id, name, minutes }, index) => (
-        <LadderRow
-          key={index}
-          line={line}
-          stopId={id}
-          name={name}
-          detail={index > 0 ? t("bus_minutes_on", { minutes: Math.round(minutes) }) : undefined}
-          first={index === 0}
-          last={index === way.stops.length - 1}
-          marked={id === markedStopId}
-          bus={busBefore(index)}
-          onOpen={openStop}
-        />
+        <Fragment key={index}>
+          {renderApproachingBuses(index)}
+          <LadderRow
+            colour={line.colour}
+            stopId={id}
+            name={name}
+            timeLabel={index > 0 ? t("bus_minutes_on", { minutes }) : undefined}
+            isFirst={index === 0}
+            isLast={index === way.stops.length - 1}
+            isSelected={id === selectedStopId}
+            onOpen={openStop}
+          />
+        </Fragment>
       ))}
     </View>
   )

@@ -20,7 +20,7 @@ const LineMap = ({ line, way }: LineWay): ReactElement => {
   const paths = useMemo(() => [{ id: "line", points, colour: line.colour }], [points, line.colour])
 
   return (
-    <View className="h-56 border-b border-hairline">
+    <View className="h-60 border-b border-hairline">
       <View className="pointer-events-none flex-1">
         <Map
           key={way.direction}

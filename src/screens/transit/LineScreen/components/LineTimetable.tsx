@@ -17,12 +17,12 @@ import HourGrid from "../../components/HourGrid"
 
 const FOOTNOTE_LETTERS = "abcdefghjkmnprstuvyz"
 
-const courseOf = ({ variant }: LineDeparture): string[] =>
+const getVariantLabels = ({ variant }: LineDeparture): string[] =>
   variant ? [`${variant.from} – ${variant.to}`] : []
 
-const letterAt = (index: number): string => FOOTNOTE_LETTERS[index] ?? `(${index + 1})`
+const getFootnoteLetter = (index: number): string => FOOTNOTE_LETTERS[index] ?? `(${index + 1})`
 
-/** When buses leave the first stop. Trips that take another course get a footnote. */
+/** Departure times from the first stop. A trip with a different origin or terminus has a footnote. */
 const LineTimetable = ({ way }: { way: LineDirection }): ReactElement => {
   const { t } = useTranslation()
   const { time } = useTown()
@@ -30,14 +30,17 @@ const LineTimetable = ({ way }: { way: LineDirection }): ReactElement => {
   const todaysKind = dayKindOf(time.dayOf(now))
   const [kind, setKind] = useState(todaysKind)
 
-  const courses = [...new Set(way.timetables[kind].flatMap(courseOf))]
+  const variantLabels = [...new Set(way.timetables[kind].flatMap(getVariantLabels))]
   const departures = way.timetables[kind].map((departure) => ({
     time: departure.time,
-    note: courseOf(departure).map((course) => letterAt(courses.indexOf(course)))[0],
+    note: getVariantLabels(departure).map((label) =>
+      getFootnoteLetter(variantLabels.indexOf(label)),
+    )[0],
   }))
-  const next = departures.find(
-    (departure) => kind === todaysKind && departure.time >= time.clockOf(now),
-  )
+  // Sorted by clock time, because the list puts departures after midnight last.
+  const [next] = departures
+    .filter((departure) => kind === todaysKind && departure.time >= time.clockOf(now))
+    .sort((a, b) => Number(a.time > b.time) - Number(a.time < b.time))
 
   return (
     <>
@@ -58,9 +61,9 @@ const LineTimetable = ({ way }: { way: LineDirection }): ReactElement => {
             <HourGrid departures={departures} next={next} />
           </>
         )}
-        {courses.map((course, index) => (
-          <AppText key={course} variant="caption" tone="muted">
-            {letterAt(index)}: {course}
+        {variantLabels.map((label, index) => (
+          <AppText key={label} variant="caption" tone="muted">
+            {getFootnoteLetter(index)}: {label}
           </AppText>
         ))}
       </View>
