@@ -13,6 +13,7 @@ import { api } from "services/api/base"
 import { createClient } from "services/client"
 import type { Services } from "services/context"
 import { draftsEffects } from "./drafts/effects"
+import { restoreOnFailure } from "./offline/fallback"
 import { keepAnswers } from "./offline/slice"
 import { createRootReducer } from "./reducer"
 import { riderEffects } from "./rider/effects"
@@ -46,7 +47,7 @@ export const createCore = (device: Device): Core => {
         immutableCheck: false,
       })
         .prepend(effects.middleware)
-        .concat(api.middleware, keepAnswers),
+        .concat(api.middleware, keepAnswers, restoreOnFailure),
   })
   return { store, services, persistor: persistStore(store) }
 }

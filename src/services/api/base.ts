@@ -3,7 +3,7 @@ import { type BaseQueryFn, createApi } from "@reduxjs/toolkit/query/react"
 import type { AxiosRequestConfig } from "axios"
 import type { Services } from "services/context"
 import { type Failure, failureOf } from "services/failure"
-import { restoredQueries } from "store/offline/restore"
+import { extractRestoredQueries } from "store/offline/restore"
 
 type Options = { offline?: boolean }
 
@@ -30,7 +30,7 @@ export const api = createApi({
   refetchOnMountOrArgChange: 60,
   refetchOnFocus: true,
   refetchOnReconnect: true,
-  extractRehydrationInfo: restoredQueries,
+  extractRehydrationInfo: extractRestoredQueries,
   endpoints: () => ({}),
 })
 

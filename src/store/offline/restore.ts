@@ -1,4 +1,4 @@
-import type { UnknownAction } from "@reduxjs/toolkit"
+import { createAction, type UnknownAction } from "@reduxjs/toolkit"
 import type { CombinedState, EndpointDefinitions } from "@reduxjs/toolkit/query"
 import { REHYDRATE } from "redux-persist"
 
@@ -6,25 +6,28 @@ export const OFFLINE_KEY = "offline"
 
 export type ApiState = CombinedState<EndpointDefinitions, never, "api">
 
-type KeptAnswer = {
+type StoredEntry = {
   query: NonNullable<ApiState["queries"][string]>
   tags: { type: string; id?: string | number }[]
 }
 
-/** Answers by their RTK Query cache key. */
-export type OfflineCache = Record<string, KeptAnswer>
+/** Stored responses by their RTK Query cache key. */
+export type OfflineCache = Record<string, StoredEntry>
 
-/** Turns the stored answers back into RTK Query's own state when the app starts. */
-export const restoredQueries = (action: UnknownAction): ApiState | undefined => {
-  if (action.type !== REHYDRATE || action.key !== OFFLINE_KEY || !action.payload) return undefined
-  const { _persist, ...answers } = action.payload as OfflineCache
+export const entriesRestored = createAction<OfflineCache>(`${OFFLINE_KEY}/entriesRestored`)
+
+/** Converts stored entries to RTK Query's own state, at start-up and on `entriesRestored`. */
+export const extractRestoredQueries = (action: UnknownAction): ApiState | undefined => {
+  const isRehydration = action.type === REHYDRATE && action.key === OFFLINE_KEY
+  if (!(isRehydration || entriesRestored.match(action)) || !action.payload) return undefined
+  const { _persist, ...entries } = action.payload as OfflineCache
   const queries: ApiState["queries"] = {}
-  const keys: Record<string, KeptAnswer["tags"]> = {}
+  const keys: Record<string, StoredEntry["tags"]> = {}
   const tags: Record<string, Record<string, string[]>> = {}
-  for (const [key, answer] of Object.entries(answers)) {
-    queries[key] = answer.query
-    keys[key] = answer.tags
-    for (const { type, id = "" } of answer.tags) ((tags[type] ??= {})[id] ??= []).push(key)
+  for (const [key, entry] of Object.entries(entries)) {
+    queries[key] = entry.query
+    keys[key] = entry.tags
+    for (const { type, id = "" } of entry.tags) ((tags[type] ??= {})[id] ??= []).push(key)
   }
   return { queries, mutations: {}, provided: { tags, keys } } as unknown as ApiState
 }
