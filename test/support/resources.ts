@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { openNeed, postNeed } from "./blood.ts"
+import { createDuty, createPharmacy } from "./pharmacies.ts"
 import { fileRequest, moveRequest, uploadPhoto } from "./requests.ts"
 import { openShop } from "./rewards.ts"
 
@@ -46,6 +47,9 @@ const findQuiz = async (server) => {
   return quiz
 }
 
+const createStaffResource = (create) => async (server) =>
+  create(await server.user({ role: "staff" }))
+
 const findFirstItem = (path) => async (server) => (await server.guest().get(path)).body[0]
 
 const POST = { title: "Duyuru başlığı", body: "Duyurunun ayrıntılı metni." }
@@ -64,6 +68,8 @@ const RESOURCE_FACTORIES = [
   [/\/assistant\/threads\/\{id\}/, createAsResident("/assistant/threads")],
   [/\/tasks\/\{id\}\//, findQuiz],
   [/\/tasks\/\{id\}/, createAsStaff("/tasks", { kind: "request", title: "Bildir", reward: 10 })],
+  [/\/pharmacies\/\{id\}/, createStaffResource(createPharmacy)],
+  [/\/pharmacy-duties\/\{id\}/, createStaffResource((staff) => createDuty(staff, "2026-03-17"))],
   [/\/lines\/\{id\}/, findFirstItem("/lines")],
   [/\/stops\/\{id\}/, findFirstItem("/stops")],
   [/\/news\/\{id\}/, createAsStaff("/news", POST)],

@@ -10,6 +10,8 @@ export const getMonth = (day: Day): Month => day.slice(0, 7)
 
 export const getFirstDay = (month: Month): Day => `${month}-01`
 
+export const getPreviousMonth = (month: Month): Month => getMonth(shiftDay(getFirstDay(month), -1))
+
 export const getNextMonth = (month: Month): Month =>
   getMonth(shiftDay(getFirstDay(month), MAX_DAYS_PER_MONTH))
 

@@ -40,9 +40,20 @@ export const filterActiveDuties = (
 }
 
 /** A duty is listed on the date it starts and on each later date that it covers to midnight. */
-export const isDutyListedOn = (duty: PharmacyDuty, day: Day, time: TownTime): boolean => {
-  const startDay = time.dayOf(duty.dutyStart)
-  return day === startDay || (day > startDay && day < time.dayOf(duty.dutyEnd))
+export const groupDutiesByDay = (
+  duties: readonly PharmacyDuty[],
+  time: TownTime,
+): Map<Day, PharmacyDuty[]> => {
+  const dutiesByDay = new Map<Day, PharmacyDuty[]>()
+  for (const duty of duties) {
+    const endDay = time.dayOf(duty.dutyEnd)
+    let day = time.dayOf(duty.dutyStart)
+    do {
+      dutiesByDay.set(day, [...(dutiesByDay.get(day) ?? []), duty])
+      day = shiftDay(day, 1)
+    } while (day < endDay)
+  }
+  return dutiesByDay
 }
 
 export const getPharmacyLocation = ({
