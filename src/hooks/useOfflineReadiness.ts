@@ -1,9 +1,11 @@
-import { type Day, HOUR, MINUTE, SECOND } from "@meydan/contracts"
+import { type Day, getMonth, getNextMonth, HOUR, MINUTE, SECOND } from "@meydan/contracts"
 import { Image } from "expo-image"
 import { useEffect, useState } from "react"
 import { api } from "services/api/base"
 import { feedApi } from "services/api/feed"
+import { pharmaciesApi } from "services/api/pharmacies"
 import { placesApi } from "services/api/places"
+import { prayerApi } from "services/api/prayer"
 import { shopsApi } from "services/api/shops"
 import { serverNow } from "services/serverClock"
 import type { Thunk } from "store"
@@ -13,82 +15,69 @@ import { useDevice } from "./useServices"
 import { useAppDispatch, useAppSelector } from "./useStore"
 import { useTown } from "./useTown"
 
-const HEAD_START_FOR_HOME = SECOND
+const INITIAL_DELAY_MS = SECOND
+const CHECK_INTERVAL_MS = MINUTE
 
-/** Makes a call only if the cache has no answer from the last hour. */
+/** Sends a request only if the cached response is missing or older than an hour. */
 const IF_STALE = { subscribe: false, forceRefetch: HOUR / SECOND, refetchCachedPages: false }
 
-/** Brings one answer into the cache, and gives the ids of its pictures. */
-type Readiness = (today: Day) => Thunk<Promise<string[]>>
-
-const ready =
-  <Data>(
-    ask: (today: Day) => Thunk<PromiseLike<{ data?: Data }>>,
-    picturesOf: (data: Data) => string[] = () => [],
-  ): Readiness =>
-  (today) =>
-  async (dispatch) => {
-    const { data } = await dispatch(ask(today))
-    return data === undefined ? [] : picturesOf(data)
+/** Returns the media ids that the responses refer to. Each query must be `keptOffline`. */
+const prefetchQueries =
+  (today: Day): Thunk<Promise<string[]>> =>
+  async (dispatch, getState) => {
+    await dispatch(pharmaciesApi.endpoints.getUpcomingDuties.initiate(undefined, IF_STALE))
+    for (const month of [getMonth(today), getNextMonth(getMonth(today))]) {
+      await dispatch(prayerApi.endpoints.getPrayerMonth.initiate(month, IF_STALE))
+    }
+    if (getState().session.user) {
+      await dispatch(shopsApi.endpoints.wallet.initiate(undefined, IF_STALE))
+    }
+    const places = await dispatch(placesApi.endpoints.places.initiate(undefined, IF_STALE))
+    const feed = await dispatch(feedApi.endpoints.feed.initiate("all", IF_STALE))
+    return [
+      ...(places.data ?? []).flatMap(({ photoIds }) => photoIds),
+      ...(feed.data?.pages[0]?.items ?? []).flatMap(({ imageId }) => imageId ?? []),
+    ]
   }
 
-/** What must open with no connection. Each query must be `keptOffline`. */
-const KEPT_READY: Readiness[] = [
-  () => async (dispatch, getState) => {
-    if (getState().session.user)
-      await dispatch(shopsApi.endpoints.wallet.initiate(undefined, IF_STALE))
-    return []
-  },
-  ready(
-    () => placesApi.endpoints.places.initiate(undefined, IF_STALE),
-    (places) => places.flatMap(({ photoIds }) => photoIds),
-  ),
-  ready(
-    () => feedApi.endpoints.feed.initiate("all", IF_STALE),
-    ({ pages }) => pages[0]?.items.flatMap(({ imageId }) => imageId ?? []) ?? [],
-  ),
-]
-
 /**
- * Fetches what must open offline, even if the user never opens it online. It waits for the calls of
- * the screen on show, then takes one thing at a time. It looks again each minute, because signing
- * in or out and a push drop the answers that no screen is using.
+ * Prefetches the data and thumbnails of the screens that must open offline, whether or not the user
+ * has opened them. Requests are sequential, and start after those of the visible screen. The check
+ * repeats, because signing in or out and a push evict the cache entries that have no subscriber.
  */
 export const useOfflineReadiness = (): void => {
   const dispatch = useAppDispatch()
   const { apiUrl, reportCrash } = useDevice()
   const { time } = useTown()
-  const online = useOnline()
-  const inFront = useAppSelector((state) => state.api.config.focused)
-  const [keptPictures] = useState(() => new Set<string>())
+  const isOnline = useOnline()
+  const isInForeground = useAppSelector((state) => state.api.config.focused)
+  const [cachedMediaIds] = useState(() => new Set<string>())
 
   useEffect(() => {
-    if (!online || !inFront) return
+    if (!isOnline || !isInForeground) return
     let timer: ReturnType<typeof setTimeout>
-    let stopped = false
+    let isCancelled = false
 
-    const fetchWhatIsMissing = async (): Promise<void> => {
+    const prefetchAll = async (): Promise<void> => {
       await Promise.all(dispatch(api.util.getRunningQueriesThunk()))
-      const today = time.dayOf(serverNow())
-      const pictures: string[] = []
-      for (const readiness of KEPT_READY) pictures.push(...(await dispatch(readiness(today))))
-      for (const id of pictures) {
-        if (stopped || keptPictures.has(id)) continue
-        if (await Image.prefetch(mediaUrl(apiUrl, id, "thumbnail"), "disk")) keptPictures.add(id)
+      const mediaIds = await dispatch(prefetchQueries(time.dayOf(serverNow())))
+      for (const id of mediaIds) {
+        if (isCancelled || cachedMediaIds.has(id)) continue
+        if (await Image.prefetch(mediaUrl(apiUrl, id, "thumbnail"), "disk")) cachedMediaIds.add(id)
       }
     }
-    const lookIn = (wait: number): void => {
-      if (stopped) return
+    const schedulePrefetch = (delayMs: number): void => {
+      if (isCancelled) return
       timer = setTimeout(
-        () => void fetchWhatIsMissing().then(() => lookIn(MINUTE), reportCrash),
-        wait,
+        () => void prefetchAll().then(() => schedulePrefetch(CHECK_INTERVAL_MS), reportCrash),
+        delayMs,
       )
     }
 
-    lookIn(HEAD_START_FOR_HOME)
+    schedulePrefetch(INITIAL_DELAY_MS)
     return () => {
-      stopped = true
+      isCancelled = true
       clearTimeout(timer)
     }
-  }, [online, inFront, dispatch, time, apiUrl, reportCrash, keptPictures])
+  }, [isOnline, isInForeground, dispatch, time, apiUrl, reportCrash, cachedMediaIds])
 }

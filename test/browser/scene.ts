@@ -3,6 +3,7 @@ import { auditAccess, auditLayout } from "./audit.ts"
 import { saveContactSheet } from "./contact-sheet.ts"
 import { expect, startTown, test } from "./fixtures.ts"
 import { openPhone } from "./phone.ts"
+import { installTownClock } from "./town-clock.ts"
 
 export const wordsIn = (lang) => {
   const dir = new URL(`../../src/locales/${lang}/`, import.meta.url)
@@ -106,7 +107,7 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
       answerCalls(server, (route) => route.abort()),
       settle,
     )
-    await shoot("offline, after a restart", server, undefined, async (page) => {
+    await shoot("offline, after a restart", server, installTownClock(server), async (page) => {
       await settle(page)
       await page.waitForTimeout(1000)
       await page.setOnline(false)

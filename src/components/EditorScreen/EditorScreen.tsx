@@ -14,6 +14,8 @@ import PreviewButton, { type Preview } from "./PreviewButton"
 
 type Props<Input extends FieldValues, Output> = {
   title: string
+  /** `fixed` is for content that scrolls by itself, such as a list. */
+  layout?: "form" | "fixed"
   form: AppForm<Input, Output>
   /** A picture is on its way, and saving now would lose it. */
   uploading?: boolean
@@ -29,6 +31,7 @@ type Props<Input extends FieldValues, Output> = {
 /** The frame of a form that edits one record. It goes back once that is saved or deleted. */
 const EditorScreen = <Input extends FieldValues, Output>({
   title,
+  layout = "form",
   form,
   uploading,
   saveLabel,
@@ -56,7 +59,7 @@ const EditorScreen = <Input extends FieldValues, Output>({
 
   return (
     <Screen
-      layout="form"
+      layout={layout}
       title={title}
       trailing={
         deletion && <DeleteButton {...deletion} onDeleted={() => finish(t("editor_deleted"))} />
