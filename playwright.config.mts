@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test"
-import { chromiumOptions } from "./dev/chromium.ts"
+import { getChromiumOptions } from "./dev/chromium.ts"
 
 export default defineConfig({
   globalSetup: "./test/browser/setup.ts",
@@ -8,7 +8,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: "only-on-failure" },
+  use: {
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
   projects: [
     { name: "flows", testDir: "test/flows" },
     { name: "screens", testDir: "test/screens" },
