@@ -47,6 +47,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_points_not_negative" CHECK ("users"."points" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"install_hash" text,
+	"title" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_threads_one_owner" CHECK (num_nonnulls("chat_threads"."user_id", "chat_threads"."install_hash") = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"staff_id" uuid,
@@ -460,6 +479,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_pauses" ADD CONSTRAINT "alert_pauses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blood_requests" ADD CONSTRAINT "blood_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -502,6 +523,10 @@ CREATE INDEX "users_by_joining" ON "users" USING btree ("created_at");--> statem
 CREATE INDEX "users_listening_for_blood" ON "users" USING btree ("id","blood_group") WHERE "users"."blood_alerts";--> statement-breakpoint
 CREATE INDEX "users_by_inviter" ON "users" USING btree ("invited_by") WHERE "users"."invited_by" is not null;--> statement-breakpoint
 CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."role" <> 'resident';--> statement-breakpoint
+CREATE INDEX "chat_messages_by_thread" ON "chat_messages" USING btree ("thread_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "chat_threads_by_user" ON "chat_threads" USING btree ("user_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "chat_threads_by_install" ON "chat_threads" USING btree ("install_hash","updated_at","id");--> statement-breakpoint
+CREATE INDEX "chat_threads_empty" ON "chat_threads" USING btree ("updated_at") WHERE "chat_threads"."title" = '';--> statement-breakpoint
 CREATE INDEX "staff_actions_by_time" ON "staff_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_staff" ON "staff_actions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "alert_pauses_by_end" ON "alert_pauses" USING btree ("until");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { busFeedFor } from "./adapters/bus-feed/index.ts"
 import { createGorushGateway } from "./adapters/gorush-push.ts"
 import { createKannelSender } from "./adapters/kannel-sms.ts"
+import { createOpenAiChatModel } from "./adapters/openai-chat.ts"
 import { sentryReports } from "./adapters/sentry-reports.ts"
 import { smtpMailer } from "./adapters/smtp-mailer.ts"
 import { systemClock } from "./adapters/system-clock.ts"
@@ -32,6 +33,15 @@ runMain(async () => {
       ? createGorushGateway(settings.PUSH_URL, { iosTopic: settings.PUSH_IOS_TOPIC })
       : undefined,
     vehicleFeed: busFeedFor(settings, { town, log, clock: systemClock }),
+    answerModel: settings.ASSISTANT_URL
+      ? createOpenAiChatModel({
+          url: settings.ASSISTANT_URL,
+          model: settings.ASSISTANT_MODEL,
+          apiKey: settings.ASSISTANT_KEY,
+          concurrency: settings.ASSISTANT_CONCURRENCY,
+          idleTimeoutMs: settings.ASSISTANT_TIMEOUT_MS,
+        })
+      : undefined,
     db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
   })
   stopOnSignal(server.stop)

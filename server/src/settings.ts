@@ -58,6 +58,8 @@ export const productionSettingsSchema = serverSettingsSchema.extend({
   ASSISTANT_URL: httpUrl.optional(),
   ASSISTANT_MODEL: z.string().optional(),
   ASSISTANT_KEY: z.string().optional(),
+  ASSISTANT_CONCURRENCY: count.min(1).default(4),
+  ASSISTANT_TIMEOUT_MS: count.min(1000).max(180_000).default(12_000),
   SENTRY_DSN: httpUrl.optional(),
 })
 

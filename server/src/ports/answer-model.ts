@@ -1,6 +1,13 @@
 export type ModelMessage = { role: "system" | "user" | "assistant"; content: string }
 
 export type AnswerModel = {
-  /** Yields the answer piece by piece. */
-  answer: (messages: ModelMessage[], signal: AbortSignal) => AsyncIterable<string>
+  /**
+   * Calls `onText` with each chunk of the answer, and resolves after the last one. Rejects if the
+   * model fails, times out or returns no text, or if `signal` aborts.
+   */
+  streamAnswer: (
+    messages: ModelMessage[],
+    onText: (chunk: string) => void,
+    signal: AbortSignal,
+  ) => Promise<void>
 }

@@ -1,4 +1,5 @@
 import { beforeAll, expect, it } from "vitest"
+import { askQuestion } from "../../support/assistant.ts"
 import { openNeed } from "../../support/blood.ts"
 import { startRound } from "../../support/games.ts"
 import { httpClient } from "../../support/http.ts"
@@ -13,6 +14,7 @@ const PERSONAL_DATA = {
   pushToken: "push-token-of-the-deleted-user",
   contactPhone: "5447654321",
   bloodNote: "Annem için, üçüncü kat",
+  chatQuestion: "Evime en yakın müze hangisi?",
 }
 
 const server = suiteServer()
@@ -61,6 +63,7 @@ beforeAll(async () => {
   await useBloodDonation()
   await earnPoints()
   await buyVouchers()
+  await askQuestion(user, PERSONAL_DATA.chatQuestion)
   await server.jobsDone()
   tablesBefore = await dumpTables(server)
 

@@ -48,6 +48,9 @@ export const ROUTES_BY_RULE = {
     "GET /gtfs-realtime/vehicle-positions",
     "GET /gtfs-realtime/trip-updates",
     "GET /gtfs-realtime/alerts",
+    "GET /assistant/quota",
+    "GET /assistant/threads",
+    "POST /assistant/threads",
   ],
   refreshTokenOnly: ["POST /auth/refresh"],
   signedIn: [
@@ -90,6 +93,9 @@ export const ROUTES_BY_RULE = {
     "PUT /campaigns/{id}",
     "PATCH /campaigns/{id}",
     "GET /merchant/campaigns/{id}",
+    "DELETE /assistant/threads/{id}",
+    "GET /assistant/threads/{id}/messages",
+    "POST /assistant/threads/{id}/messages",
   ],
   ownerOrStaff: ["GET /media/{id}", "GET /requests/{id}"],
   merchant: [

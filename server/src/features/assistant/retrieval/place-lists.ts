@@ -1,0 +1,70 @@
+import type { PlaceCategory, TownTime, Wording } from "@meydan/contracts"
+import { formatList, joinParagraphs } from "../text/markdown.ts"
+import { compilePhrases } from "../text/phrases.ts"
+import type { Corpus } from "./documents.ts"
+import { formatSummary } from "./format-documents.ts"
+import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
+import { formatScreenLink } from "./screens.ts"
+
+const MAX_PLACE_COUNT = 5
+
+const SIGHTSEEING = compilePhrases(`
+  gez(il|eb|me|el|ey|se|ec|er)*, gezi, gor(ul|mem|mel)*, turistik, ne(ler)? yap(ilir|abiliri)*,
+  nere(ye|lere) gi(d|t)*, sight*, attraction*, tourist, must see, highlights?,
+  (what|where|things?|places?) ~ (see|visit|visiting), (what|things?) to do, what can (i|we) do`)
+
+type PlaceList = { category?: PlaceCategory; phrases: RegExp; heading: Wording }
+
+const PLACE_LISTS: PlaceList[] = [
+  {
+    category: "museum",
+    phrases: compilePhrases("muze*, museums?"),
+    heading: { tr: "Rehberdeki müzeler:", en: "Museums in the guide:" },
+  },
+  {
+    category: "historic",
+    phrases: compilePhrases(`
+      tarihi (yer|mekan|yapi|eser)*, oren yer*, historic(al)?( (site|building|spot)s?)?, monuments`),
+    heading: { tr: "Rehberdeki tarihî yerler:", en: "Historic places in the guide:" },
+  },
+  {
+    category: "nature",
+    phrases: compilePhrases("doga(l|da)?, parklar*, yuruyus*, yesil alan*, nature, parks, walks?"),
+    heading: { tr: "Rehberdeki parklar ve sahiller:", en: "Parks and shores in the guide:" },
+  },
+  {
+    category: "food",
+    phrases: compilePhrases(`
+      restoran*, lokanta*, nere?de (yemek )?y(en|iy|es|er)*, yemek (yiyecek|yenecek), aciktim,
+      restaurants?, (where|places?) ~ (eat|dinner|lunch), hungry`),
+    heading: { tr: "Rehberdeki lezzet durakları:", en: "Places for food in the guide:" },
+  },
+  {
+    phrases: SIGHTSEEING,
+    heading: { tr: "Gezmeye şuralardan başlayabilirsiniz:", en: "You could start with these:" },
+  },
+]
+
+/** Lists a category of the guide, if the question asks for nothing more specific. */
+export const describePlaceList = (
+  corpus: Corpus,
+  query: Query,
+  time: TownTime,
+): string | undefined => {
+  const { text, language } = query
+  const list = PLACE_LISTS.find(({ phrases }) => phrases.test(text))
+  if (!list) return undefined
+  if (getSubjectTerms(query, list.phrases, SIGHTSEEING, ...DATE_PHRASES).length > 0)
+    return undefined
+
+  const items = corpus.places
+    .filter(({ category }) => !list.category || category === list.category)
+    .slice(0, MAX_PLACE_COUNT)
+    .map((place) => formatSummary({ ...place, type: "place" }, language, time))
+  if (items.length === 0) return undefined
+  return joinParagraphs(
+    list.heading[language],
+    formatList(items),
+    formatScreenLink("guide", language),
+  )
+}
