@@ -1,0 +1,4 @@
+import { registerApp } from "device/native/registerApp"
+import { localPush } from "./localPush"
+
+registerApp({ createPushService: localPush })

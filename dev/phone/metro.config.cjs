@@ -1,0 +1,7 @@
+const createMetroConfig = require("../../metro.shared")
+const { readPhoneSettings } = require("../../phone-settings")
+
+module.exports = {
+  ...createMetroConfig(__dirname),
+  cacheVersion: JSON.stringify(readPhoneSettings()),
+}
