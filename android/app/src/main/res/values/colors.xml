@@ -1,0 +1,5 @@
+<!-- From src/theme/colors.json. -->
+<resources>
+  <color name="accent">#CC0000</color>
+  <color name="surface">#FFFFFF</color>
+</resources>
