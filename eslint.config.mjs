@@ -29,6 +29,14 @@ const NATIVE_MODULES = {
   message: "Reach the phone through the Device that the app is handed.",
 }
 
+/** Built-ins that Hermes lacks. The `lib` in tsconfig.json already excludes those after ES2023. */
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  ...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }))
+
 /** The server's features, in the order of its own list. Each may call only those before it. */
 const featureOrder = [
   "accounts",
@@ -97,6 +105,10 @@ export default defineConfig(
   },
   { files: ["src/**"], rules: forbid(...APP_LIMITS, NATIVE_MODULES) },
   { files: ["index.ts", "src/device/native/**"], rules: forbid(...APP_LIMITS) },
+  {
+    files: ["{src,contracts/src}/**"],
+    rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+  },
   { files: ["server/src/**"], rules: forbid() },
   {
     files: ["contracts/src/**"],
