@@ -110,6 +110,32 @@ describe("rows", () => {
     expect(patternsByLine.get("70003").map(({ direction }) => direction)).toEqual([0, 1])
   })
 
+  test.each([
+    [
+      ["Ç-3 İSKELE-KAMPÜS", "Ç-3 KAMPÜS-İSKELE"],
+      ["KAMPÜS", "İSKELE"],
+    ],
+    [
+      ["İskele - Çarşı - Kampüs-2", "Kampüs-2 - İskele"],
+      ["Kampüs-2", "İskele"],
+    ],
+    [
+      ["Kampüs - Ekspres", "İskele - Ekspres"],
+      ["Kampüs - Ekspres", "İskele - Ekspres"],
+    ],
+    [
+      ["İskele-Kampüs", "İskele-Kampüs"],
+      ["İskele-Kampüs", "İskele-Kampüs"],
+    ],
+  ])("the headsigns %j are imported as %j", async (headsigns, expected) => {
+    const trips = TABLES.trips.map((trip) => ({
+      ...trip,
+      trip_headsign: headsigns[trip.direction_id],
+    }))
+    const { patternsByLine } = await read({ trips })
+    expect(patternsByLine.get("70003").map(({ headsign }) => headsign)).toEqual(expected)
+  })
+
   test("integer flags exported as floats are parsed", async () => {
     const { services } = await read({ calendar: [{ ...TABLES.calendar[0], monday: "1.0" }] })
     expect(services[0].weekly[0].weekdays).toContain(1)
@@ -213,6 +239,23 @@ describe("shapes", () => {
     )
     expect(Math.max(...offsets)).toBeLessThan(1)
     expect(shape).toContainEqual(expect.objectContaining(spot(250, 100)))
+  })
+
+  test("mislocated stops are spaced between their neighbours on the unchanged shape", () => {
+    const stops = [
+      ...along(0, 300, 600),
+      spot(0, 4000),
+      spot(100, 4000),
+      ...along(1500, 1800, 2100),
+    ]
+    expect(metresOf(along(0, 2100), stops)).toEqual([0, 300, 600, 900, 1200, 1500, 1800, 2100])
+  })
+
+  test("mislocated first stops do not displace the stops after them", () => {
+    const stops = [spot(3000, 600), spot(3100, 600), ...along(600, 900, 1200, 1500, 1800)]
+    expect(metresOf(along(0, 500, 1000, 1400, 1800), stops)).toEqual([
+      0, 300, 600, 900, 1200, 1500, 1800,
+    ])
   })
 
   test("whatever is drawn, every stop has a place and none lies before the last", () => {

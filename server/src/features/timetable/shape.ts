@@ -51,10 +51,18 @@ const project = (stop: Point, from: ShapePoint, to: ShapePoint, notBefore: numbe
 
 type Chain = { last: Placement; cost: number; before?: Chain }
 
-const extend = (before: Chain | undefined, last: Placement): Chain => ({
+/** A stop further than this from a shape is not on it. */
+export const MAX_STOP_OFFSET_METRES = 150
+const OUTLIER_WEIGHT = 0.1
+
+/** Offset beyond the limit has a low weight, so that outliers do not displace adjacent stops. */
+const getPlacementCost = ({ offset }: Placement): number =>
+  offset - (1 - OUTLIER_WEIGHT) * Math.max(0, offset - MAX_STOP_OFFSET_METRES)
+
+const extendChain = (before: Chain | undefined, last: Placement): Chain => ({
   last,
   before,
-  cost: (before?.cost ?? 0) + last.offset,
+  cost: (before?.cost ?? 0) + getPlacementCost(last),
 })
 
 const cheaper = (a: Chain | undefined, b: Chain | undefined): Chain | undefined =>
@@ -72,10 +80,10 @@ export const placeStops = (shape: readonly ShapePoint[], stops: readonly Point[]
     let earlier: Chain | undefined
     chains = segments.map(({ from, to }, index) => {
       const here = chains[index]
-      const movingOn = earlier && extend(earlier, project(stop, from, to, 0))
+      const movingOn = earlier && extendChain(earlier, project(stop, from, to, 0))
       earlier = cheaper(earlier, here)
       if (earlier !== here) return movingOn
-      return cheaper(movingOn, extend(here, project(stop, from, to, here?.last.along ?? 0)))
+      return cheaper(movingOn, extendChain(here, project(stop, from, to, here?.last.along ?? 0)))
     })
   }
   const placements: Placement[] = []

@@ -2,6 +2,7 @@ import { hash } from "node:crypto"
 import { type Direction, metresBetween, type Point } from "@meydan/contracts"
 import type { Pattern, Timing, Trip } from "../model.ts"
 import { fitShape } from "./fit-shape.ts"
+import { getDestination } from "./headsigns.ts"
 import type { ImportReport } from "./report.ts"
 import { repairTimes } from "./times.ts"
 import type { CallRow, TripRow } from "./trips.ts"
@@ -70,11 +71,18 @@ const timeTrips = (
 export const buildPatterns = (tables: Tables, report: ImportReport): Pattern[] => {
   const groups = groupTrips(tables, report)
   const busiest = new Map(groups.toReversed().map(({ model, calls }) => [model.line, calls]))
+  const mislocatedStopIds = new Set<string>()
   const patterns = groups.map((group) => {
     const { key, model, calls } = group
     const stops = calls.map(({ stop }) => stop)
-    const { shape, metres, repair } = fitShape(tables.shapes.get(model.shapeId) ?? [], stops)
+    const { shape, metres, repair, mislocatedIndexes } = fitShape(
+      tables.shapes.get(model.shapeId) ?? [],
+      stops,
+    )
     if (repair) report.repaired(repair, model.line.id)
+    for (const [index, stop] of stops.entries()) {
+      if (mislocatedIndexes.includes(index)) mislocatedStopIds.add(stop.id)
+    }
     const pattern: Pattern = {
       id: hash("sha1", key, "base64url").slice(0, 12),
       line: model.line,
@@ -94,5 +102,12 @@ export const buildPatterns = (tables: Tables, report: ImportReport): Pattern[] =
     pattern.trips = timeTrips(pattern, group, tables, report)
     return pattern
   })
+  for (const id of mislocatedStopIds) {
+    report.repaired("stops far from their line, by interpolating their position along it", id)
+  }
+  const destinations = new Map(
+    patterns.map((pattern) => [pattern, getDestination(pattern, patterns)]),
+  )
+  for (const [pattern, destination] of destinations) pattern.headsign = destination
   return patterns.filter(({ trips }) => trips.length > 0)
 }
