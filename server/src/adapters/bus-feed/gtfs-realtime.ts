@@ -19,7 +19,7 @@ const { SKIPPED } = TripUpdate.StopTimeUpdate.ScheduleRelationship
 const TRIP_UPDATES_TIMEOUT = 3 * SECOND
 
 /** A FeedMessage with its entities left as bytes, so that a malformed one spoils only itself. */
-const Envelope = new protobuf.Type("Envelope")
+export const Envelope = new protobuf.Type("Envelope")
   .add(new protobuf.Field("header", 1, "bytes"))
   .add(new protobuf.Field("entities", 2, "bytes", "repeated"))
 

@@ -1,49 +1,73 @@
 import bindings, { type transit_realtime as Realtime } from "gtfs-realtime-bindings"
+import { Envelope } from "../../../adapters/bus-feed/gtfs-realtime.ts"
 import type { Deps } from "../../../core/deps.ts"
+import { eachInSlices } from "../../../core/slices.ts"
 import { type Endpoint, endpoint } from "../../../http/endpoint.ts"
 import { derived } from "../derived.ts"
 import { currentSnapshot, requireLiveSnapshot, type Snapshot } from "../live/snapshot.ts"
 import { getActiveNotices } from "../notices/read.ts"
-import { alertEntity, inSeconds, positionEntities, tripUpdateEntities } from "./entities.ts"
+import { alertEntity, generateTripUpdates, inSeconds, positionEntities } from "./entities.ts"
 
-const { FeedHeader, FeedMessage } = bindings.transit_realtime
+const { FeedEntity, FeedHeader } = bindings.transit_realtime
 
-const PROTOBUF = "application/x-protobuf"
+const CONTENT_TYPE = "application/x-protobuf"
 
-const encode = ({ now }: Snapshot, entity: Realtime.IFeedEntity[]): Uint8Array =>
-  FeedMessage.encode({
-    header: {
-      gtfsRealtimeVersion: "2.0",
-      incrementality: FeedHeader.Incrementality.FULL_DATASET,
-      timestamp: inSeconds(now),
-    },
-    entity,
+/** Encodes one entity at a time, because a whole fleet's trip updates would block the event loop. */
+const encodeFeed = async (
+  { now }: Snapshot,
+  entities: Iterable<Realtime.IFeedEntity>,
+): Promise<Uint8Array> => {
+  const header = FeedHeader.encode({
+    gtfsRealtimeVersion: "2.0",
+    incrementality: FeedHeader.Incrementality.FULL_DATASET,
+    timestamp: inSeconds(now),
   }).finish()
+  const encodedEntities: Uint8Array[] = []
+  await eachInSlices(entities, (entity) => encodedEntities.push(FeedEntity.encode(entity).finish()))
+  return Envelope.encode({ header, entities: encodedEntities }).finish()
+}
 
-const positions = derived((snapshot: Snapshot) => encode(snapshot, positionEntities(snapshot)))
-const tripUpdates = derived((snapshot: Snapshot) => encode(snapshot, tripUpdateEntities(snapshot)))
+const getPositionsFeed = derived((snapshot: Snapshot) =>
+  encodeFeed(snapshot, positionEntities(snapshot)),
+)
 
-const published = (name: string, what: string, bytes: (deps: Deps) => Uint8Array): Endpoint =>
+const getTripUpdatesFeed = derived((snapshot: Snapshot) =>
+  encodeFeed(snapshot, generateTripUpdates(snapshot)),
+)
+
+const getAlertsFeed = (deps: Deps): Promise<Uint8Array> => {
+  const snapshot = currentSnapshot(deps)
+  return encodeFeed(
+    snapshot,
+    getActiveNotices(deps).map((notice) => alertEntity(snapshot, notice)),
+  )
+}
+
+const createFeedEndpoint = (
+  name: string,
+  description: string,
+  getBody: (deps: Deps) => Promise<Uint8Array>,
+): Endpoint =>
   endpoint(
     {
       method: "get",
       path: `/gtfs-realtime/${name}`,
-      summary: `${what}, as GTFS-Realtime`,
+      summary: `${description}, as GTFS-Realtime`,
       access: "public",
-      produces: PROTOBUF,
+      produces: CONTENT_TYPE,
     },
-    ({ deps }) =>
-      new Response(bytes(deps), {
-        headers: { "Content-Type": PROTOBUF, "Cache-Control": "no-cache" },
+    async ({ deps }) =>
+      new Response(await getBody(deps), {
+        headers: { "Content-Type": CONTENT_TYPE, "Cache-Control": "no-cache" },
       }),
   )
 
 export const publishingEndpoints = [
-  published("vehicle-positions", "Bus positions", (deps) => positions(requireLiveSnapshot(deps))),
-  published("trip-updates", "Predicted arrivals", (deps) => tripUpdates(requireLiveSnapshot(deps))),
-  published("alerts", "Service notices", (deps) => {
-    const snapshot = currentSnapshot(deps)
-    const alerts = getActiveNotices(deps).map((notice) => alertEntity(snapshot, notice))
-    return encode(snapshot, alerts)
-  }),
+  createFeedEndpoint("vehicle-positions", "Bus positions", (deps) =>
+    getPositionsFeed(requireLiveSnapshot(deps)),
+  ),
+  createFeedEndpoint("trip-updates", "Predicted arrivals", (deps) =>
+    getTripUpdatesFeed(requireLiveSnapshot(deps)),
+  ),
+  createFeedEndpoint("alerts", "Service notices", getAlertsFeed),
 ]

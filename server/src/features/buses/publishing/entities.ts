@@ -65,19 +65,18 @@ const stopTimes = (
     return [{ ...call, arrival: { time: inSeconds(at) }, departure: { time: inSeconds(at) } }]
   })
 
-const predictionEntities = (snapshot: Snapshot): Entity[] =>
-  snapshot.buses.flatMap((bus) => {
-    const { run, tripKey, sighting } = bus
-    // The standard allows one update for a trip, however many buses claim it.
-    if (!run || (tripKey && snapshot.busByTrip.get(tripKey) !== bus)) return []
-    const disruption = snapshot.watch.fleet.disruptions.get(tripKey ?? "")
-    const stopTimeUpdate = stopTimes(run.pattern, disruption, (index) =>
-      expectedAt(snapshot, bus, index),
-    )
-    if (disruption?.cancelled || stopTimeUpdate.length === 0) return []
-    const [id, timestamp] = [sighting.vehicleId, inSeconds(sighting.at)]
-    return { id, tripUpdate: { trip: tripOf(bus), vehicle: { id }, timestamp, stopTimeUpdate } }
-  })
+const buildPredictionEntities = (snapshot: Snapshot, bus: Bus): Entity[] => {
+  const { run, tripKey, sighting } = bus
+  // The standard allows one update for a trip, however many buses claim it.
+  if (!run || (tripKey && snapshot.busByTrip.get(tripKey) !== bus)) return []
+  const disruption = snapshot.watch.fleet.disruptions.get(tripKey ?? "")
+  const stopTimeUpdate = stopTimes(run.pattern, disruption, (index) =>
+    expectedAt(snapshot, bus, index),
+  )
+  if (disruption?.cancelled || stopTimeUpdate.length === 0) return []
+  const [id, timestamp] = [sighting.vehicleId, inSeconds(sighting.at)]
+  return [{ id, tripUpdate: { trip: tripOf(bus), vehicle: { id }, timestamp, stopTimeUpdate } }]
+}
 
 const disruptionEntities = ({ watch, busByTrip }: Snapshot): Entity[] =>
   [...watch.fleet.disruptions].flatMap(([id, disruption]): Entity[] => {
@@ -91,10 +90,11 @@ const disruptionEntities = ({ watch, busByTrip }: Snapshot): Entity[] =>
     ]
   })
 
-export const tripUpdateEntities = (snapshot: Snapshot): Entity[] => [
-  ...predictionEntities(snapshot),
-  ...disruptionEntities(snapshot),
-]
+/** A generator, so that the caller can yield to the event loop between buses. */
+export function* generateTripUpdates(snapshot: Snapshot): Generator<Entity> {
+  for (const bus of snapshot.buses) yield* buildPredictionEntities(snapshot, bus)
+  yield* disruptionEntities(snapshot)
+}
 
 const translated = (tr: string, en: string | null): Realtime.ITranslatedString => ({
   translation: [{ language: "tr", text: tr }, ...(en ? [{ language: "en", text: en }] : [])],
