@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next"
 import { inView, stopsToDraw, zoomLevelOf } from "utils/transit/geography"
 import { stopsOnLine } from "utils/transit/stops"
 import { lookOfLine } from "../components/lineLooks"
-import { busMarker, stopMarker } from "../components/markers"
+import { busMarker, createBusDotMarker, stopMarker } from "../components/markers"
 import { useBusWords } from "../hooks/useBusWords"
 import type { MapSelection } from "../hooks/useOpenBusMap"
 import type { Bus } from "../hooks/useVehicles"
 
-/** Above this count, bus markers have no label or animation: labels overlap and frames drop. */
+/** Above this count, buses are static dots, because labels overlap and animation drops frames. */
 const MAX_DETAILED_MARKERS = 60
 
 export type MapScene = {
@@ -62,12 +62,15 @@ export const useBusMarkers = (
     )
     return visibleBuses.map((bus) => {
       const followed = bus.vehicleId === vehicleId
-      const isDetailed = followed || visibleBuses.length <= MAX_DETAILED_MARKERS
-      const named = followed || (isDetailed && !lineId)
+      const line = lookOfLine(lines, bus.lineId)
+      const onPress = (): void => onSelect({ vehicleId: bus.vehicleId })
+      if (!followed && visibleBuses.length > MAX_DETAILED_MARKERS) {
+        return { ...createBusDotMarker(t, bus, line), onPress }
+      }
       return {
-        ...busMarker(t, bus, lookOfLine(lines, bus.lineId), { named, followed }),
-        glide: isDetailed ? glide : 0,
-        onPress: () => onSelect({ vehicleId: bus.vehicleId }),
+        ...busMarker(t, bus, line, { named: followed || !lineId, followed }),
+        glide,
+        onPress,
       }
     })
   }, [buses, lines, lineId, vehicleId, viewport, glide, onSelect, t])

@@ -20,22 +20,20 @@ type Props = {
 const LadderBusRow = ({ line, isStale, isAtOrigin = false, onFollow }: Props): ReactElement => {
   const { t } = useTranslation()
   const { colour, textColour } = isStale ? STALE_LOOK : line
+  const connectorStyle = isAtOrigin ? undefined : { backgroundColor: line.colour }
   const positionKey = isAtOrigin ? "bus_waiting" : "bus_here"
 
   const content = (
     <View className="grow flex-row items-center gap-3 px-4">
       <View className="w-7 items-center self-stretch">
-        <View
-          className="w-1.5 flex-1"
-          style={isAtOrigin ? undefined : { backgroundColor: line.colour }}
-        />
+        <View className="w-1.5 flex-1" style={connectorStyle} />
         <View
           className="h-7 w-7 items-center justify-center rounded-full"
           style={{ backgroundColor: colour }}
         >
           <BusFront size={16} color={textColour} />
         </View>
-        <View className="w-1.5 flex-1" style={{ backgroundColor: line.colour }} />
+        <View className="w-1.5 flex-1" style={connectorStyle} />
       </View>
       <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
         <AppText

@@ -17,10 +17,13 @@ import SourceMark from "./SourceMark"
 /** A rider saves a stop for one line, which need not be among the soonest. */
 const MAX_LINE_COUNT = { saved: 6, other: 3 }
 
+const MAX_SHOWN_DISTANCE_METRES = 30_000
+
 const Heading = memo(({ stop, saved }: { stop: Stop; saved: boolean }): ReactElement => {
   const format = useFormat()
   const words = useBusWords()
-  const user = useAppSelector((state) => state.position.point)
+  const userPosition = useAppSelector((state) => state.position.point)
+  const distanceMetres = userPosition ? metresBetween(userPosition, stop) : Infinity
   return (
     <View>
       <View className="flex-row items-center gap-1.5">
@@ -31,7 +34,7 @@ const Heading = memo(({ stop, saved }: { stop: Stop; saved: boolean }): ReactEle
       </View>
       <AppText variant="caption" tone="muted">
         {words.side(stop)}
-        {user && ` · ${format.distance(metresBetween(user, stop))}`}
+        {distanceMetres <= MAX_SHOWN_DISTANCE_METRES && ` · ${format.distance(distanceMetres)}`}
       </AppText>
     </View>
   )
@@ -52,7 +55,7 @@ const NextBus = memo(({ headsign, source, wait, caption, ...line }: RowProps): R
   <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
     <LineBadge line={line} />
     <View className="min-w-[5.5rem] flex-1">
-      <AppText variant="secondary" weight={500} numberOfLines={1}>
+      <AppText variant="secondary" weight={500} numberOfLines={2}>
         {headsign}
       </AppText>
       {caption ? (

@@ -90,6 +90,23 @@ export const busMarker = (
   }
 }
 
+/** A small marker for crowded viewports. It has no heading, so a moving bus is never redrawn. */
+export const createBusDotMarker = (t: TFunction, bus: Bus, line: LineLook): MapMarker => {
+  const { colour } = bus.stale ? STALE_LOOK : line
+  return {
+    ...busMarker(t, bus, line),
+    look: `dot ${colour}`,
+    view: (
+      <View className="p-1.5">
+        <View
+          className="h-3.5 w-3.5 rounded-full border-2 border-surface"
+          style={{ backgroundColor: colour }}
+        />
+      </View>
+    ),
+  }
+}
+
 const STOP_VIEWS = {
   sign: (
     <View className="h-5 w-5 items-center justify-center rounded-bar border border-muted bg-surface">
