@@ -81,6 +81,22 @@ describe("with a second server process", () => {
     )
   })
 
+  test("a voucher redeemed during its holder's account deletion is kept only if accepted", async () => {
+    const { merchant, campaign } = await openShop(server, { stock: RACERS })
+    const holders = await inParallel(RACERS, () => userWith(server, 100))
+    const purchases = await inParallel(RACERS, (index) => buy(holders[index], campaign))
+
+    const [redemptions, deletions] = await Promise.all([
+      inParallel(RACERS, (index) => redeem(merchant.at(second.url), purchases[index].body.code)),
+      inParallel(RACERS, (index) => holders[index].delete("/me")),
+    ])
+
+    const acceptedCount = redemptions.filter(({ status }) => status === 200).length
+    const { total } = (await merchant.get(`/merchant/campaigns/${campaign.id}`)).body
+    expect(statusCounts(deletions)).toEqual({ 204: RACERS })
+    expect(total).toEqual({ issued: acceptedCount, redeemed: acceptedCount, expired: 0 })
+  })
+
   test("the 20th invite is the last to pay, and everyone still signs in", async () => {
     const inviter = await server.user()
     const arrive = async (count) => {

@@ -7,6 +7,7 @@ import { remindOfVouchers } from "./vouchers/remind.ts"
 
 export { closeMerchant } from "./business/close.ts"
 export { onOffer } from "./conditions.ts"
+export { deleteUnusedVouchers } from "./vouchers/delete-unused.ts"
 
 export const shops: Feature = {
   endpoints: [...businessEndpoints, ...campaignEndpoints, ...voucherEndpoints],
