@@ -43,7 +43,7 @@ export const TEA_GARDEN: SampleShop = {
       limitPerPerson: 1,
       stock: 40,
       hoursAgo: 6 * 24,
-      picture: "ferry",
+      picture: "coffee",
     },
   ],
 }

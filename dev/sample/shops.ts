@@ -19,7 +19,7 @@ import { earlier, upload } from "./tools.ts"
 const TEAS_SOLD = [164, 140, 139, 116, 92, 91, 90, 68, 67, 44, 43, 42, 41, 20, 19, 1]
 
 const GAMES = [
-  { label: { tr: "Günün Kelimesi", en: "Word of the Day" }, scores: [13, 11, 15] },
+  { label: { tr: "Günün Kelimesi", en: "Word of the Day" }, scores: [15, 12, 12] },
   { label: { tr: "Burası Neresi?", en: "Where Is This?" }, scores: [18, 14, 19] },
 ]
 

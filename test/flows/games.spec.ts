@@ -46,6 +46,16 @@ test("a shared word result has the marks and omits the answer", async ({ phone, 
   await expect.poll(page.handovers).toMatchObject([{ kind: "share", text: expected }])
 })
 
+test("giving up on the line game shows the solution", async ({ phone, server }) => {
+  const page = await phone({ as: "resident", open: "games/line" })
+  await createGameDriver(page, t, server, (await server.as("resident")).id).startRound("line")
+
+  await page.button(t("games_line_give_up")).click()
+  await page.button(t("games_line_give_up_confirm")).click()
+
+  await expect(page.text(t("games_line_solution"))).toBeVisible()
+})
+
 test("the reminder switch schedules and cancels a local notification", async ({
   phone,
   server,

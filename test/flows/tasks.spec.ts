@@ -39,7 +39,7 @@ test("a resident earns a quiz's reward by answering it", async ({ phone, server 
   const page = await phone({ as: "resident", lang: "en", open: `tasks/${task.id}` })
 
   await page.button("Start the quiz").click()
-  await page.radio("Kilitbahir").click()
+  await page.getByRole("radiogroup", { name: "Question 1 of 1" }).getByText("Kilitbahir").click()
   await page.button("Answer").click()
   await expect(page.text(QUESTION.explanation)).toBeVisible()
   await page.button("Continue").click()

@@ -15,11 +15,12 @@ const seedProgress = async (server) => {
   return { trail, completedQuiz, newQuiz: findByKind("quiz"), request: findByKind("request") }
 }
 
-const addTaskScene = (name, taskKey, steps) =>
+const addTaskScene = (name, taskKey, steps, height) =>
   scene(name, {
     as: "donor",
     open: async (server) => `tasks/${(await seedProgress(server))[taskKey].id}`,
     steps,
+    height,
   })
 
 scene("tasks", {
@@ -30,11 +31,12 @@ scene("tasks", {
 addTaskScene("task-trail", "trail")
 addTaskScene("task-request", "request")
 
-addTaskScene("task-quiz", "newQuiz", async (page, t) => {
+const answerFirstQuestion = async (page, t) => {
   await page.button(t("tasks_quiz_start")).click()
   await page.getByRole("radio").last().click()
   await page.button(t("tasks_quiz_answer")).click()
-})
+}
+addTaskScene("task-quiz", "newQuiz", answerFirstQuestion, 568)
 
 addTaskScene("task-quiz-result", "completedQuiz", (page, t) =>
   page.button(t("tasks_quiz_review")).click(),

@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next"
 import { ActivityIndicator, Pressable, View } from "react-native"
 import { colors } from "theme"
 import { toLocaleUpperCase } from "utils/format"
-import LetterCell from "./LetterCell"
 import { getBestMark } from "./getBestMark"
+import LetterCell from "./LetterCell"
 import type { GuessInput } from "./useGuessInput"
 
 const WIDE_KEY_CLASS = "mx-0.5 flex-[1.5] items-center justify-center rounded-bar"
@@ -46,14 +46,6 @@ const LetterKeyboard = ({ board: { language, guesses }, input }: Props): ReactEl
       <View className="flex-row">{middleRow}</View>
       <View className="flex-row">
         <Tap
-          aria-label={t("games_word_erase")}
-          onPress={input.deleteLetter}
-          className={clsx(WIDE_KEY_CLASS, "bg-bone")}
-        >
-          <Delete size={22} color={colors.ink} />
-        </Tap>
-        {bottomRow}
-        <Tap
           aria-label={t("games_word_submit")}
           aria-busy={input.isSubmitting}
           disabled={!input.canSubmit}
@@ -65,6 +57,14 @@ const LetterKeyboard = ({ board: { language, guesses }, input }: Props): ReactEl
           ) : (
             <CornerDownLeft size={22} color={colors.surface} />
           )}
+        </Tap>
+        {bottomRow}
+        <Tap
+          aria-label={t("games_word_erase")}
+          onPress={input.deleteLetter}
+          className={clsx(WIDE_KEY_CLASS, "bg-bone")}
+        >
+          <Delete size={22} color={colors.ink} />
         </Tap>
       </View>
     </View>

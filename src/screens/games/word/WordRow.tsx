@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated"
 import { toLocaleUpperCase } from "utils/format"
+import { describeGuess } from "./describeGuess"
 import LetterTile from "./LetterTile"
 
 const SHAKE_OFFSETS = [-9, 9, -6, 6, 0]
@@ -41,17 +42,13 @@ const WordRow = ({
   }, [rejectionCount, offset])
 
   const letters = [...toLocaleUpperCase(language, word)]
-  const letterLabels = letters.map((letter, index) => {
-    const mark = marks[index]
-    return mark ? `${letter}: ${t(`games_mark_${mark}`)}` : letter
-  })
 
   return (
     <Animated.View style={shakeStyle}>
       <View
         accessible
         role="img"
-        aria-label={letterLabels.join(", ") || t("games_word_empty_row")}
+        aria-label={describeGuess(t, language, { word, marks }) || t("games_word_empty_row")}
         className="flex-row justify-center gap-1.5"
       >
         {Array.from({ length: WORD_LENGTH }, (_, index) => (

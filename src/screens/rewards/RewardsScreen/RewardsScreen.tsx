@@ -40,12 +40,12 @@ const RewardsScreen = (): ReactElement => {
           <View className="gap-4 px-4">
             <BalanceCard points={user.points} level={standing.currentData?.level.name} />
             {standing.currentData && <DailyTiles standing={standing.currentData} />}
-            <Shortcuts />
           </View>
         ) : (
           <GuestCard />
         )}
         <GamesSection />
+        {user && <Shortcuts />}
         <CampaignsRail />
         <TasksSection />
         {user && <RecentEntries />}

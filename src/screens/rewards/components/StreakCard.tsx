@@ -3,7 +3,7 @@ import AppText from "components/AppText/AppText"
 import GroupedCard from "components/GroupedCard/GroupedCard"
 import PopIn from "components/PopIn/PopIn"
 import Flame from "lucide-react-native/icons/flame"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { getStreakHintKey } from "screens/rewards/getStreakHintKey"
@@ -11,8 +11,8 @@ import { useStandingQuery } from "services/api/points"
 import { colors } from "theme"
 import StreakReminderSwitch from "./StreakReminderSwitch"
 
-/** The signed-in user's streak and its reminder switch, with `children` between them. */
-const StreakCard = ({ children }: { children?: ReactNode }): ReactElement | null => {
+/** The signed-in user's streak and its reminder switch. */
+const StreakCard = (): ReactElement | null => {
   const { t } = useTranslation()
   const streak = useStandingQuery().currentData?.streak
   if (!streak) return null
@@ -39,7 +39,6 @@ const StreakCard = ({ children }: { children?: ReactNode }): ReactElement | null
           </AppText>
         </View>
       </View>
-      {children}
       <StreakReminderSwitch />
     </GroupedCard>
   )

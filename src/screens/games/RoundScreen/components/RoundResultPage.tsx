@@ -1,4 +1,5 @@
 import { DAILY_GAME_POINTS, type GameRound, GAMES, type RoundResult } from "@meydan/contracts"
+import GroupedCard from "components/GroupedCard/GroupedCard"
 import Notice from "components/Notice/Notice"
 import ScoreSummary from "components/ScoreSummary/ScoreSummary"
 import type { ReactElement } from "react"
@@ -42,11 +43,12 @@ const RoundResultPage = ({ round, result: { score, pointsEarned } }: Props): Rea
       {board.game === "place" && <PlaceRecap board={board} />}
       {board.game === "word" && <WordRecap board={board} />}
       {board.game === "line" && <LineRecap board={board} isSolved={score > 0} />}
+      {day !== null && <StreakCard />}
       {day !== null && standing && (
-        <StreakCard>
+        <GroupedCard label={t("games_week")}>
           <WeekScores standing={standing} />
           <NextRoundCountdown />
-        </StreakCard>
+        </GroupedCard>
       )}
     </RoundLayout>
   )

@@ -21,7 +21,7 @@ const Shortcuts = (): ReactElement => {
   const ready = vouchers.filter((voucher) => voucherStatusAt(voucher, now) === "issued").length
 
   return (
-    <View className="-mx-4 -mt-2">
+    <View className="-mt-2">
       <MenuRow
         icon={Ticket}
         label={t("shops_wallet")}

@@ -25,6 +25,7 @@ const QuestionsField = ({ control }: TaskFieldProps): ReactElement => {
           }
         >
           <BilingualText
+            multiline
             control={control}
             name={`questions.${index}.text`}
             label={t("tasks_field_question")}
