@@ -8,6 +8,11 @@ body,
   display: flex;
 }
 
+/* A multiline TextInput grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .browser-map {
   position: relative;
   flex: 1;

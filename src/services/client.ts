@@ -5,7 +5,7 @@ import i18n from "locales/i18n"
 import { learnServerTime } from "./serverClock"
 import { createVault } from "./vault"
 
-export const PATIENCE = 15 * SECOND
+export const REQUEST_TIMEOUT_MS = 15 * SECOND
 
 export type Client = {
   /** Sends a call with the access token. On a 401 it refreshes the token and tries once more. */
@@ -22,7 +22,7 @@ const isUnauthorised = (error: unknown): boolean =>
 
 export const createClient = (device: Device, onSessionExpired: () => void): Client => {
   const vault = createVault(device.storage)
-  const http = axios.create({ baseURL: device.apiUrl, timeout: PATIENCE })
+  const http = axios.create({ baseURL: device.apiUrl, timeout: REQUEST_TIMEOUT_MS })
   let refreshing: Promise<void> | undefined
 
   const sendAs = async <Reply>(

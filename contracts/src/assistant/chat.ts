@@ -4,6 +4,9 @@ import { idSchema, instantSchema, typedText } from "../core/index.ts"
 /** Questions per town day. */
 export const DAILY_QUESTION_LIMITS = { guest: 3, user: 50 }
 
+/** Counted from a thread's last message. */
+export const GUEST_CHAT_RETENTION_DAYS = 30
+
 export const MAX_QUESTION_LENGTH = 1000
 
 export const questionSchema = z.object({ text: typedText(1, MAX_QUESTION_LENGTH) })

@@ -1,4 +1,11 @@
-import { after, type ChatThread, DAY, type Page, type PageQuery } from "@meydan/contracts"
+import {
+  after,
+  type ChatThread,
+  DAY,
+  GUEST_CHAT_RETENTION_DAYS,
+  type Page,
+  type PageQuery,
+} from "@meydan/contracts"
 import { and, eq, isNull, lte, ne, or } from "drizzle-orm"
 import type { Deps } from "../../core/deps.ts"
 import { found } from "../../core/errors.ts"
@@ -7,7 +14,7 @@ import { type ChatThreadRow, chatThreads } from "../../db/schema/assistant.ts"
 import { chargeThread } from "./limits.ts"
 import { isOwnedBy, type Owner } from "./owner.ts"
 
-const GUEST_RETENTION_MS = 30 * DAY
+const GUEST_RETENTION_MS = GUEST_CHAT_RETENTION_DAYS * DAY
 const EMPTY_RETENTION_MS = 7 * DAY
 
 const toThreadResponse = (row: ChatThreadRow): ChatThread => ({
