@@ -3,7 +3,7 @@ import { createGorushGateway } from "./adapters/gorush-push.ts"
 import { createKannelSender } from "./adapters/kannel-sms.ts"
 import { createOpenAiChatModel } from "./adapters/openai-chat.ts"
 import { sentryReports } from "./adapters/sentry-reports.ts"
-import { smtpMailer } from "./adapters/smtp-mailer.ts"
+import { createSmtpMailer } from "./adapters/smtp-mailer.ts"
 import { systemClock } from "./adapters/system-clock.ts"
 import { createLog } from "./core/log.ts"
 import { runMain, stopOnSignal } from "./core/process.ts"
@@ -27,7 +27,7 @@ runMain(async () => {
     town,
     log,
     clock: systemClock,
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? createKannelSender(settings.SMS_URL) : undefined,
     push: settings.PUSH_URL
       ? createGorushGateway(settings.PUSH_URL, { iosTopic: settings.PUSH_IOS_TOPIC })

@@ -2,17 +2,29 @@ import { SECOND } from "@meydan/contracts"
 import { createTransport } from "nodemailer"
 import type { Mailer } from "../ports/mailer.ts"
 
-const PATIENCE = 10 * SECOND
+const TIMEOUT_MS = 10 * SECOND
 
-export const smtpMailer = (url: string, from: string): Mailer => {
-  const transport = createTransport({
+/** Matches the concurrency of the job queue's `mail` lane. */
+const POOL_SIZE = 6
+
+export const createSmtpMailer = (url: string, from: string): Mailer => {
+  const options = {
     url,
-    connectionTimeout: PATIENCE,
-    greetingTimeout: PATIENCE,
-    socketTimeout: PATIENCE,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  }
+  const directTransport = createTransport(options)
+  // The job queue retries failed mail, so the pool does not requeue it.
+  const pooledTransport = createTransport({
+    ...options,
+    pool: true,
+    maxConnections: POOL_SIZE,
+    maxRequeues: 0,
   })
   return {
-    send: async ({ to, subject, text, stopUrl }) => {
+    send: async ({ to, subject, text, stopUrl, isLowPriority }) => {
+      const transport = isLowPriority ? pooledTransport : directTransport
       await transport.sendMail({
         from,
         to: { name: "", address: to },

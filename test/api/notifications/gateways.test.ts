@@ -1,7 +1,9 @@
 import { expect, onTestFinished, test } from "vitest"
+import { startSmtpSink } from "../../../dev/drill/smtp-sink.ts"
 import { serveLocally } from "../../../dev/local-http.ts"
 import { createGorushGateway } from "../../../server/src/adapters/gorush-push.ts"
 import { createKannelSender } from "../../../server/src/adapters/kannel-sms.ts"
+import { createSmtpMailer } from "../../../server/src/adapters/smtp-mailer.ts"
 
 const PUSH = { platform: "android", title: "Title", body: "Body", link: "blood", urgent: true }
 
@@ -41,4 +43,17 @@ test("Kannel receives a low-priority SMS with a lower priority than the default"
   await sender.send({ to: "+905330000001", text: "Sign-in code" })
 
   expect(queries.map(({ priority }) => priority)).toEqual(["0", "1"])
+})
+
+test("low-priority mail reuses an SMTP connection that other mail does not share", async () => {
+  const { url, deliveries, stop } = await startSmtpSink()
+  onTestFinished(stop)
+  const mailer = createSmtpMailer(url, "meydan@example.org")
+  for (const isLowPriority of [true, true, false]) {
+    await mailer.send({ to: "a@example.org", subject: "Subject", text: "Text", isLowPriority })
+  }
+
+  const [first, second, third] = deliveries.map(({ connectionId }) => connectionId)
+  expect(second).toBe(first)
+  expect(third).not.toBe(first)
 })

@@ -26,7 +26,7 @@ const contentOf = (
 export const composeMail = (deps: Deps, notification: NotificationRow, user: UserRow): Mail => {
   const { lines, stopUrl } = contentOf(deps, notification, user)
   const subject = notification.title[user.language]
-  return { to: user.email ?? "", subject, text: lines.join("\n\n"), stopUrl }
+  return { to: user.email ?? "", subject, text: lines.join("\n\n"), stopUrl, isLowPriority: true }
 }
 
 export const composeSms = (deps: Deps, notification: NotificationRow, user: UserRow): Sms => {
