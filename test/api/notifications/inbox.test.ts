@@ -132,3 +132,14 @@ test("an urgent notification overtakes a backlog of ordinary ones", async () => 
   // Workers run concurrently, so a few ordinary pushes may complete first.
   expect(links.slice(0, backlogSize / 2)).toContain("urgent")
 })
+
+test("deleting an account deletes its own notifications and keeps shared ones", async () => {
+  const [user, otherUser] = [await server.user(), await server.user()]
+  await send(user, { topic: "deletion", link: "own" })
+  await send({ id: [user.id, otherUser.id] }, { topic: "deletion", link: "shared" })
+  await server.jobsDone()
+  await user.delete("/me")
+
+  const rows = await server.query("select link from notifications where topic = 'deletion'")
+  expect(rows).toEqual([{ link: "shared" }])
+})

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from "vitest"
 import { scratchDatabase } from "../../../dev/database.ts"
 import { addCrowd } from "../../../dev/drill/crowd.ts"
@@ -53,10 +54,10 @@ const startAnother = async (DATABASE_URL = database.url) => {
   onTestFinished(server.stop)
 }
 
-const alert = (link) => {
+const sendAlert = (link) => {
   const words = { tr: "Kan", en: "Blood" }
   const message = { kind: "blood", title: words, body: words, link }
-  const donors = { bloodGroups: ["0+"], except: [] }
+  const donors = { bloodGroups: ["0+"], bloodRequestId: randomUUID() }
   return db.transaction((tx) => alertDonors({ clock: systemClock }, tx, donors, message))
 }
 
@@ -79,7 +80,7 @@ const passSilentMinute = async () => {
 
 test("two processes send nothing twice", async () => {
   await startAnother()
-  await inParallel(6, (index) => alert(`blood/${index}`))
+  await inParallel(6, (index) => sendAlert(`blood/${index}`))
   await delivered()
   expect(asked()).toEqual({ all: 6 * DONORS, distinct: 6 * DONORS })
 })
@@ -89,7 +90,7 @@ test("a killed process's alert is finished by another, and only one batch repeat
   await query("delete from job_runners")
   await expect.poll(() => query(liveRunners)).not.toEqual([])
   gateway.answer = () => (gateway.calls.length === 1 ? "hang" : {})
-  const id = await alert("blood")
+  const id = await sendAlert("blood")
   await expect.poll(() => gateway.calls.length).toBe(2)
 
   // However long it has held the job, a process that is alive keeps it.
@@ -116,7 +117,7 @@ test("a server that loses its database mid-delivery finishes once it is back", a
     if (gateway.calls.length === 1) link.cut()
     return {}
   }
-  await alert("blood")
+  await sendAlert("blood")
   await expect.poll(() => gateway.calls.length).toBe(2)
   await new Promise((resolve) => setTimeout(resolve, 500))
 

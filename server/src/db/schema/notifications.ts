@@ -14,8 +14,8 @@ import {
 import { instant } from "../columns.ts"
 import { ownerId } from "./accounts.ts"
 
-/** Everyone with one of these groups who wants alerts, but for the users in `except`. */
-export type DonorAudience = { bloodGroups: BloodGroup[]; except: string[] }
+/** Opted-in donors with one of `bloodGroups`, except the owner of the request `bloodRequestId`. */
+export type DonorAudience = { bloodGroups: BloodGroup[]; bloodRequestId: string }
 
 /** One message, however many people it is for. */
 export const notifications = pgTable(

@@ -17,12 +17,12 @@ export const verifyRequest = (
 ): Promise<BloodRequestRow> =>
   deps.db.transaction(async (tx) => {
     const now = deps.clock.now()
-    const checked = await lockRequest(tx, staff, id)
-    if (checked.userId === staff.id) throw new AppError("own_blood_request_verified")
-    requireUnfinished(checked, now)
-    // A colleague was first, and the donors have been told once.
-    if (checked.status === "open") return checked
-    if (revision !== undefined && revision !== checked.revision) {
+    const current = await lockRequest(tx, staff, id)
+    if (current.userId === staff.id) throw new AppError("own_blood_request_verified")
+    requireUnfinished(current, now)
+    // Already verified by a concurrent call, which sent the alert.
+    if (current.status === "open") return current
+    if (revision !== undefined && revision !== current.revision) {
       throw new AppError("blood_request_changed")
     }
 
@@ -30,10 +30,10 @@ export const verifyRequest = (
       status: "open",
       verifiedBy: staff.id,
       verifiedAt: now,
-      pin: location ?? checked.pin,
+      pin: location ?? current.pin,
     })
     await retractNews(deps, tx, request)
-    const donors = { bloodGroups: donorGroupsFor(request.bloodGroup), except: ownerOf(request) }
+    const donors = { bloodGroups: donorGroupsFor(request.bloodGroup), bloodRequestId: id }
     const alertId = await alertDonors(deps, tx, donors, donorAlert(request))
     await notify(deps, tx, { to: ownerOf(request), ...opened(request) })
     await recordStaffAction(deps, tx, staff, {

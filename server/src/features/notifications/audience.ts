@@ -1,8 +1,8 @@
 import { type Language, NOTIFICATION_TOGGLES, type NotificationKind } from "@meydan/contracts"
-import { and, eq, gt, inArray, notInArray, type SQL, sql } from "drizzle-orm"
+import { and, eq, gt, inArray, type SQL, sql } from "drizzle-orm"
 import type { BaseDeps } from "../../core/deps.ts"
 import { devices, users } from "../../db/schema/accounts.ts"
-import { alertPauses } from "../../db/schema/blood.ts"
+import { alertPauses, bloodRequests } from "../../db/schema/blood.ts"
 import {
   type DonorAudience,
   inboxEntries,
@@ -26,8 +26,19 @@ export const listeningForAlerts = (now: Date): SQL =>
     select from ${alertPauses}
     where ${eq(alertPauses.userId, users.id)} and ${gt(alertPauses.until, now)})`
 
-const amongDonors = ({ bloodGroups, except }: DonorAudience, now: Date): SQL | undefined =>
-  and(listeningForAlerts(now), inArray(users.bloodGroup, bloodGroups), notInArray(users.id, except))
+const isInAudience = (
+  { bloodGroups, bloodRequestId }: DonorAudience,
+  now: Date,
+): SQL | undefined => {
+  const requesterId = sql`(
+    select ${bloodRequests.userId} from ${bloodRequests}
+    where ${eq(bloodRequests.id, bloodRequestId)})`
+  return and(
+    listeningForAlerts(now),
+    inArray(users.bloodGroup, bloodGroups),
+    sql`${users.id} is distinct from ${requesterId}`,
+  )
+}
 
 export const hasKindEnabled = (kind: NotificationKind): SQL<boolean> => {
   const toggle = NOTIFICATION_TOGGLES[kind]
@@ -57,7 +68,7 @@ export const takeBatch = async (
   afterUserId: string | null,
 ): Promise<Recipient[]> => {
   const audience = donors
-    ? amongDonors(donors, clock.now())
+    ? isInAudience(donors, clock.now())
     : sql`${users.id} in (
         select ${inboxEntries.userId} from ${inboxEntries}
         where ${eq(inboxEntries.notificationId, id)})`

@@ -9,19 +9,22 @@ import { notPushed, type PushResult, pushTo } from "./push.ts"
 import { findDeliverable } from "./record.ts"
 import { RECIPIENTS_PER_BATCH } from "./rules.ts"
 
-type FinishedBatch = { lastUserId: string; recipients: Recipient[]; result: PushResult }
+/** Sorts after every user id, so a completed fan-out stores no recipient's id as its cursor. */
+const FINAL_CURSOR = "ffffffff-ffff-ffff-ffff-ffffffffffff"
 
-/** False if another process moved on first, having taken this one for dead. */
+type FinishedBatch = { cursor: string; recipients: Recipient[]; result: PushResult }
+
+/** Returns false if another process has taken over the job and already advanced the cursor. */
 const saveProgress = (
   deps: Deps,
   notification: NotificationRow,
-  { lastUserId, recipients, result }: FinishedBatch,
+  { cursor, recipients, result }: FinishedBatch,
 ): Promise<boolean> =>
   deps.db.transaction(async (tx) => {
     const { rowCount } = await tx
       .update(notifications)
       .set({
-        fannedOutTo: lastUserId,
+        fannedOutTo: cursor,
         recipients: sql`${notifications.recipients} + ${recipients.length}`,
       })
       .where(
@@ -35,27 +38,44 @@ const saveProgress = (
     return true
   })
 
-/** Progress is saved after each batch, so a run that is cut short repeats at most one. */
+/** Progress is saved after each batch, so an interrupted run repeats at most one batch. */
 export const fanOut = defineJob(
   "fan-out-notification",
   z.object({ id: z.number() }),
   async (deps, { id }, { signal }) => {
-    let result: PushResult | undefined
+    let isGatewayDown = false
+
+    const deliverBatch = async (
+      notification: NotificationRow,
+      batch: Recipient[],
+      cursor: string,
+    ): Promise<boolean> => {
+      const recipients = batch.filter(({ isEnabled }) => isEnabled)
+      // After one failed call, later batches go straight to the retry job. A timeout on each would
+      // delay the inbox entries and the fallback messages.
+      const result = isGatewayDown
+        ? notPushed(recipients)
+        : await pushTo(deps, notification, recipients)
+      isGatewayDown = Boolean(result.gatewayDown)
+      return saveProgress(deps, notification, { cursor, recipients, result })
+    }
+
+    let batch: Recipient[] | undefined
     for (;;) {
       signal.throwIfAborted()
       const notification = await findDeliverable(deps, id)
       if (!notification) return
-      const batch = await takeBatch(deps, notification, notification.fannedOutTo)
-      const lastUserId = batch.at(-1)?.id
-      if (!lastUserId) return
+      batch ??= await takeBatch(deps, notification, notification.fannedOutTo)
+      if (batch.length === 0) return
+      const cursor: string = batch[RECIPIENTS_PER_BATCH - 1]?.id ?? FINAL_CURSOR
 
-      const recipients = batch.filter(({ isEnabled }) => isEnabled)
-      // Waiting out a hung gateway batch after batch would hold up everyone's inbox and mail.
-      result = result?.gatewayDown
-        ? notPushed(recipients)
-        : await pushTo(deps, notification, recipients)
-      const saved = await saveProgress(deps, notification, { lastUserId, recipients, result })
-      if (!saved || batch.length < RECIPIENTS_PER_BATCH) return
+      // takeBatch is idempotent, so the next batch can load while this one is at the gateway.
+      const [isSaved, nextBatch]: [boolean, Recipient[]] = await Promise.all([
+        deliverBatch(notification, batch, cursor),
+        cursor === FINAL_CURSOR ? [] : takeBatch(deps, notification, cursor),
+      ])
+      if (!isSaved) return
+      batch = nextBatch
     }
   },
   "push",

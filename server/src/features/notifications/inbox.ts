@@ -7,8 +7,9 @@ import {
   type Page,
   type PageQuery,
 } from "@meydan/contracts"
-import { and, desc, eq, inArray, lt, not, sql } from "drizzle-orm"
+import { and, desc, eq, inArray, isNull, lt, ne, not, notExists, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps.ts"
+import type { Transaction } from "../../db/connect.ts"
 import { newestFirst } from "../../db/paging.ts"
 import { inboxEntries, notifications } from "../../db/schema/notifications.ts"
 import type { Caller } from "../../http/endpoint.ts"
@@ -96,6 +97,26 @@ export const markNotificationsRead = async (
         link === undefined ? undefined : eq(notifications.link, link),
       ),
     )
+}
+
+/** Runs before an account is deleted. Deletes the notifications that were sent to no one else. */
+export const deleteUserNotifications = async (tx: Transaction, userId: string): Promise<void> => {
+  const receivedIds = tx
+    .select({ id: inboxEntries.notificationId })
+    .from(inboxEntries)
+    .where(eq(inboxEntries.userId, userId))
+  const otherRecipients = tx
+    .select()
+    .from(inboxEntries)
+    .where(and(itsNotification, ne(inboxEntries.userId, userId)))
+  await tx.delete(notifications).where(
+    and(
+      inArray(notifications.id, receivedIds),
+      // A donor alert holds no personal data, and staff read its delivery counts.
+      isNull(notifications.donors),
+      notExists(otherRecipients),
+    ),
+  )
 }
 
 /** A few at a time, because each takes its inbox entries with it. */

@@ -6,6 +6,7 @@ import { pushAgain } from "./follow-up.ts"
 import { clearOldNotifications } from "./inbox.ts"
 
 export { listeningForAlerts } from "./audience.ts"
+export { deleteUserNotifications } from "./inbox.ts"
 export {
   alertDonors,
   keepNotificationsUntil,
