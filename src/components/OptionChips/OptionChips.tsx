@@ -6,17 +6,25 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import type { Choice } from "types/choice"
 
-/** A form's question with one answer. */
+type Props<Value> = Choice<Value> &
+  FieldProps & {
+    /** For short labels: chips of equal width that fill the row, at most four per row. */
+    equalWidth?: boolean
+  }
+
+/** A single-select form field. */
 const OptionChips = <Value,>({
   options,
   value,
   onChange,
+  equalWidth = false,
   ...field
-}: Choice<Value> & FieldProps): ReactElement => (
+}: Props<Value>): ReactElement => (
   <Field {...field}>
     <View role="radiogroup" aria-label={field.label} className="mt-1 flex-row flex-wrap gap-2">
       {options.map((option) => {
         const selected = option.value === value
+        const padding = selected ? "px-[15px]" : "px-4"
         return (
           <Tap
             key={String(option.value)}
@@ -25,9 +33,10 @@ const OptionChips = <Value,>({
             onPress={() => onChange(option.value)}
             className={clsx(
               "max-w-full items-center justify-center rounded-box",
+              equalWidth ? "min-w-[3.5rem] grow basis-1/5" : padding,
               selected
-                ? "border-2 border-accent bg-accentTint px-[15px] py-[7px]"
-                : "border border-outline bg-surface px-4 py-2",
+                ? "border-2 border-accent bg-accentTint py-[7px]"
+                : "border border-outline bg-surface py-2",
             )}
           >
             <AppText weight={500}>{option.label}</AppText>
