@@ -101,6 +101,37 @@ test("a request that has been pending for 10 minutes shows the duty phone", asyn
   expect((await page.handovers())[0].text).toBe("tel:+902860000000")
 })
 
+test("a donor who reopens a request can reveal the number again", async ({ phone, server }) => {
+  const { path } = await openNeed(server)
+  await (await server.as("donor")).post(`${path}/offers`)
+  const page = await phone({ as: "donor", lang: "en" })
+
+  await page.text("They are expecting you").click()
+  await page.button("Show the number").click()
+  await expect(page.text("0532 123 45 67")).toBeVisible()
+})
+
+test("a request that returns to verification stops offering donation", async ({
+  phone,
+  server,
+}) => {
+  const { id, path, owner } = await openNeed(server)
+  const prepare = (newPage) => newPage.clock.install()
+  const page = await phone({ as: "donor", lang: "en", open: `blood/${id}`, prepare })
+  await expect(page.button("I can donate")).toBeVisible()
+
+  await owner.patch(path, { bloodGroup: "A+" })
+  await page.clock.fastForward(10 * SECOND)
+  await expect(page.text("This request is not published")).toBeVisible()
+  await expect(page.button("I can donate")).toHaveCount(0)
+})
+
+test("the list shows the requester their own pending request", async ({ phone, server }) => {
+  await postNeed(server, { owner: await server.as("resident") })
+  const page = await phone({ as: "resident", lang: "en", open: "blood" })
+  await expect(page.button(/Deniz Hastanesi.*Awaiting check/s)).toBeVisible()
+})
+
 test.describe("in a town without push", () => {
   test.use({ town: { sample: false, ports: { push: undefined } } })
 

@@ -102,3 +102,8 @@ scene("blood-closed", {
     return `blood/${id}`
   },
 })
+scene("blood-staff-detail", {
+  as: "staff",
+  open: async (server) =>
+    `blood/${(await postNeed(server, { hospital: HOSPITAL, bloodGroup: "B+" })).id}`,
+})

@@ -24,7 +24,7 @@ export const bloodRoutes: Routes<BloodParams> = {
   NewBloodRequest: {
     component: NewBloodRequestScreen,
     path: "blood/new",
-    access: { for: "signedIn", title: "blood_new" },
+    access: { for: "signedIn", title: "blood_new_title" },
   },
   EditBloodRequest: {
     component: EditBloodRequestScreen,

@@ -175,3 +175,8 @@ test("every hospital in Çanakkale's list has coordinates and directions for don
   }
   expect(hospitals).toMatchObject([expected, expected])
 })
+
+test("the public page lists the groups that can give", async () => {
+  const { id } = await openNeed(server, { bloodGroup: "A+" })
+  expect((await server.guest().get(`/blood/${id}`)).body).toContain("Who can give: 0+, 0-, A+, A-<")
+})

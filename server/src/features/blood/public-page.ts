@@ -1,4 +1,10 @@
-import { bloodStatusAt, idSchema, type Language, needsBlood } from "@meydan/contracts"
+import {
+  bloodStatusAt,
+  donorGroupsFor,
+  idSchema,
+  type Language,
+  needsBlood,
+} from "@meydan/contracts"
 import { eq } from "drizzle-orm"
 import { html } from "hono/html"
 import type { Deps } from "../../core/deps.ts"
@@ -7,11 +13,12 @@ import type { HttpContext } from "../../http/endpoint.ts"
 import { publicPage } from "../../http/page.ts"
 import { deadlineText } from "./messages.ts"
 
-const WORDS = {
+const TRANSLATIONS = {
   tr: {
     needed: "Kan aranıyor",
     units: "Ünite",
     deadline: "Son tarih",
+    donorGroups: "Verebilen gruplar",
     verified: "Bu çağrıyı belediye doğruladı. İletişim bilgisi için uygulamayı açın.",
     openApp: "Meydan'da aç",
     over: "Artık ihtiyaç yok",
@@ -23,6 +30,7 @@ const WORDS = {
     needed: "Blood needed",
     units: "Units",
     deadline: "Needed by",
+    donorGroups: "Who can give",
     verified: "The municipality has verified this request. Open the app for the contact.",
     openApp: "Open in Meydan",
     over: "No longer needed",
@@ -40,25 +48,30 @@ const plainPage = (title: string, description: string): Page => ({
   content: html`<p>${description}</p>`,
 })
 
-const requestPage = ({ clock, town }: Deps, request: BloodRequestRow, language: Language): Page => {
-  const words = WORDS[language]
+const buildRequestPage = (
+  { clock, town }: Deps,
+  request: BloodRequestRow,
+  language: Language,
+): Page => {
+  const text = TRANSLATIONS[language]
   const { id, bloodGroup, hospital, units } = request
-  const deadline = `${words.deadline}: ${deadlineText(request, town.time)}`
+  const deadline = `${text.deadline}: ${deadlineText(request, town.time)}`
   if (!needsBlood(bloodStatusAt(request, clock.now()))) {
     return {
-      title: words.over,
-      description: words.thanks,
-      content: html`<p>${words.thanks}</p>
+      title: text.over,
+      description: text.thanks,
+      content: html`<p>${text.thanks}</p>
         ${request.verifiedAt && html`<p class="muted">${bloodGroup} · ${hospital} · ${deadline}</p>`}`,
     }
   }
   return {
-    title: `${words.needed}: ${bloodGroup}`,
+    title: `${text.needed}: ${bloodGroup}`,
     description: `${hospital} · ${deadline}`,
     content: html`<div class="figure">${bloodGroup}</div>
-      <p><strong>${hospital}</strong><br />${words.units}: ${units}<br />${deadline}</p>
-      <p class="muted">${words.verified}</p>
-      <a class="button" href="meydan://blood/${id}">${words.openApp}</a>`,
+      <p><strong>${hospital}</strong><br />${text.units}: ${units}<br />${deadline}</p>
+      <p>${text.donorGroups}: ${donorGroupsFor(bloodGroup).join(", ")}</p>
+      <p class="muted">${text.verified}</p>
+      <a class="button" href="meydan://blood/${id}">${text.openApp}</a>`,
   }
 }
 
@@ -73,8 +86,8 @@ export const showPublicPage = async (
     ? await deps.db.select().from(bloodRequests).where(eq(bloodRequests.id, id))
     : []
   if (request && bloodStatusAt(request, deps.clock.now()) !== "pending") {
-    return publicPage(c, { language, ...requestPage(deps, request, language) })
+    return publicPage(c, { language, ...buildRequestPage(deps, request, language) })
   }
-  const { unknown, unknownHint } = WORDS[language]
+  const { unknown, unknownHint } = TRANSLATIONS[language]
   return publicPage(c, { language, ...plainPage(unknown, unknownHint) }, 404)
 }

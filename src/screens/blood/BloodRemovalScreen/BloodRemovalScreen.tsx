@@ -8,31 +8,34 @@ import type { ScreenProps } from "navigation/types"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useRemoveBloodRequestMutation } from "services/api/blood"
+import RequestHeading from "screens/blood/components/RequestHeading"
+import { useBloodRequestQuery, useRemoveBloodRequestMutation } from "services/api/blood"
 
-const USUAL_REASONS = ["duplicate", "unreachable", "unconfirmed", "met"] as const
+const PRESET_REASONS = ["duplicate", "unreachable", "unconfirmed", "met"] as const
 
 const BloodRemovalScreen = ({ route }: ScreenProps<"BloodRemoval">): ReactElement => {
   const { t } = useTranslation()
-  const [remove] = useRemoveBloodRequestMutation()
+  const [removeRequest] = useRemoveBloodRequestMutation()
+  const { currentData: request } = useBloodRequestQuery(route.params.id)
   const form = useAppForm(bloodRemovalSchema, { reason: "" })
-  const typed = form.watch("reason")
+  const currentReason = form.watch("reason")
 
   return (
     <EditorScreen
       title={t("blood_remove_title")}
       saveLabel={t("blood_remove_title")}
       form={form}
-      onSave={(values) => remove({ id: route.params.id, ...values }).unwrap()}
+      onSave={(values) => removeRequest({ id: route.params.id, ...values }).unwrap()}
     >
+      {request && <RequestHeading request={request} />}
       <Field label={t("blood_reason_usual")}>
         <View role="radiogroup" aria-label={t("blood_reason_usual")}>
-          {USUAL_REASONS.map((name) => t(`blood_reason_${name}`)).map((reason) => (
+          {PRESET_REASONS.map((name) => t(`blood_reason_${name}`)).map((reason) => (
             <ChoiceRow
               key={reason}
               role="radio"
               label={reason}
-              checked={typed === reason}
+              checked={currentReason === reason}
               onChange={() => form.setValue("reason", reason, { shouldValidate: true })}
             />
           ))}

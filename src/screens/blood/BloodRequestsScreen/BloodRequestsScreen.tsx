@@ -1,8 +1,10 @@
 import Button from "components/Button/Button"
 import FilterChips from "components/FilterChips/FilterChips"
 import GuestPrompt from "components/GuestPrompt/GuestPrompt"
+import IconButton from "components/IconButton/IconButton"
 import Screen from "components/Screen/Screen"
 import { useUser } from "hooks/useUser"
+import HeartHandshake from "lucide-react-native/icons/heart-handshake"
 import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useState } from "react"
@@ -21,6 +23,13 @@ const BloodRequestsScreen = ({ navigation }: ScreenProps<"BloodRequests">): Reac
     <Screen
       layout="fixed"
       title={t("blood_title")}
+      trailing={
+        <IconButton
+          icon={HeartHandshake}
+          label={t("blood_donor_title")}
+          onPress={() => navigation.navigate("DonorSettings")}
+        />
+      }
       footer={
         <Button
           large

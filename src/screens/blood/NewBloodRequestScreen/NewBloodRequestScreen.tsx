@@ -18,7 +18,7 @@ const NewBloodRequestScreen = ({ navigation }: ScreenProps<"NewBloodRequest">): 
   const { t } = useTranslation()
   const format = useFormat()
   const user = useUser()
-  const [post, { data: posted }] = usePostBloodRequestMutation()
+  const [createRequest, { data: createdRequest }] = usePostBloodRequestMutation()
   const form = useAppForm(newBloodRequestSchema, {
     bloodGroup: "",
     units: 1,
@@ -29,15 +29,15 @@ const NewBloodRequestScreen = ({ navigation }: ScreenProps<"NewBloodRequest">): 
   })
   const { errors, isDirty } = form.formState
 
-  // Leaving waits for a render, in which the guard stands down.
+  // Navigates in an effect, so that LeaveGuard is disabled by the preceding render.
   useEffect(() => {
-    if (posted) navigation.replace("BloodRequest", { id: posted.id })
-  }, [posted, navigation])
+    if (createdRequest) navigation.replace("BloodRequest", { id: createdRequest.id })
+  }, [createdRequest, navigation])
 
   return (
     <Screen
       layout="form"
-      title={t("blood_new")}
+      title={t("blood_new_title")}
       footer={
         <>
           {Object.keys(errors).length > 0 && (
@@ -48,7 +48,7 @@ const NewBloodRequestScreen = ({ navigation }: ScreenProps<"NewBloodRequest">): 
             writes
             label={t("blood_send")}
             busy={form.busy}
-            onPress={form.submit((values) => post(values).unwrap())}
+            onPress={form.submit((values) => createRequest(values).unwrap())}
           />
         </>
       }
@@ -63,7 +63,7 @@ const NewBloodRequestScreen = ({ navigation }: ScreenProps<"NewBloodRequest">): 
         label={t("blood_note")}
         hint={t("blood_note_hint")}
       />
-      <LeaveGuard when={isDirty && !posted} />
+      <LeaveGuard when={isDirty && !createdRequest} />
     </Screen>
   )
 }

@@ -17,12 +17,12 @@ const ExtendDeadline = ({ request, onClose }: Props): ReactElement => {
   const format = useFormat()
   const [change, { isLoading, error }] = useChangeBloodRequestMutation()
   const [hours, setHours] = useState<(typeof EXTRA_HOURS)[number]>(EXTRA_HOURS[0])
-  const latest = useNow(MINUTE) + LONGEST_BLOOD_DEADLINE - MINUTE
+  const maxDeadlineMs = useNow(MINUTE) + LONGEST_BLOOD_DEADLINE - MINUTE
   const deadline = new Date(
-    Math.min(epochOf(request.deadline) + hours * HOUR, latest),
+    Math.min(epochOf(request.deadline) + hours * HOUR, maxDeadlineMs),
   ).toISOString()
 
-  const confirm = async (): Promise<void> => {
+  const saveDeadline = async (): Promise<void> => {
     if ((await change({ id: request.id, deadline })).data) onClose()
   }
 
@@ -33,13 +33,14 @@ const ExtendDeadline = ({ request, onClose }: Props): ReactElement => {
       onClose={onClose}
       icon={ClockPlus}
       title={t("blood_extend")}
-      text={t("blood_needed_by", { when: format.moment(deadline) })}
+      text={t("blood_new_deadline", { when: format.moment(deadline) })}
       confirmLabel={t("save")}
       busy={isLoading}
       error={error}
-      onConfirm={() => void confirm()}
+      onConfirm={() => void saveDeadline()}
     >
       <OptionChips
+        equalWidth
         label={t("blood_extend_by")}
         options={EXTRA_HOURS.map((value) => ({ value, label: t(`blood_hours_${value}`) }))}
         value={hours}

@@ -3,13 +3,21 @@ import Button from "components/Button/Button"
 import ChoiceRow from "components/ChoiceRow/ChoiceRow"
 import ConfirmDialog from "components/ConfirmDialog/ConfirmDialog"
 import GroupedCard from "components/GroupedCard/GroupedCard"
+import CalendarX from "lucide-react-native/icons/calendar-x"
+import DropletOff from "lucide-react-native/icons/droplet-off"
 import HeartHandshake from "lucide-react-native/icons/heart-handshake"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSettleBloodOfferMutation } from "services/api/blood"
 
-const RESTS = ["women", "men"] as const
+const SEXES = ["women", "men"] as const
+
+const OUTCOMES = [
+  { value: "donated", icon: HeartHandshake },
+  { value: "turned_away", icon: DropletOff },
+  { value: "withdrew", icon: CalendarX },
+] as const
 
 const OutcomeCard = ({ request: { id, status } }: { request: BloodRequest }): ReactElement => {
   const { t } = useTranslation()
@@ -22,46 +30,47 @@ const OutcomeCard = ({ request: { id, status } }: { request: BloodRequest }): Re
     withdrew: t(status === "open" ? "blood_outcome_withdrew" : "blood_outcome_stayed"),
   }
 
-  const close = (): void => {
+  const closeDialog = (): void => {
     setOutcome(null)
     reset()
   }
-  const confirm = async (chosen: OfferOutcome["status"]): Promise<void> => {
-    if (!(await settle({ id, status: chosen, restDays })).error) close()
+  const submitOutcome = async (offerStatus: OfferOutcome["status"]): Promise<void> => {
+    if (!(await settle({ id, status: offerStatus, restDays })).error) closeDialog()
   }
 
   return (
     <GroupedCard label={t("blood_outcome")}>
-      {(["donated", "turned_away", "withdrew"] as const).map((choice) => (
+      {OUTCOMES.map(({ value, icon }) => (
         <Button
-          key={choice}
+          key={value}
+          icon={icon}
           kind="secondary"
-          label={labels[choice]}
-          onPress={() => setOutcome(choice)}
+          label={labels[value]}
+          onPress={() => setOutcome(value)}
         />
       ))}
       {outcome && (
         <ConfirmDialog
           open
           writes
-          onClose={close}
+          onClose={closeDialog}
           icon={HeartHandshake}
           title={labels[outcome]}
           text={t(outcome === "donated" ? "blood_outcome_donated_hint" : "blood_outcome_hint")}
           confirmLabel={t("blood_outcome_confirm")}
           busy={isLoading}
           error={error}
-          onConfirm={() => void confirm(outcome)}
+          onConfirm={() => void submitOutcome(outcome)}
         >
           {outcome === "donated" && (
             <View role="radiogroup" aria-label={t("blood_next_donation")}>
-              {RESTS.map((who) => (
+              {SEXES.map((sex) => (
                 <ChoiceRow
-                  key={who}
+                  key={sex}
                   role="radio"
-                  label={t(`blood_rest_${who}`, { days: REST_DAYS[who] })}
-                  checked={restDays === REST_DAYS[who]}
-                  onChange={() => setRestDays(REST_DAYS[who])}
+                  label={t(`blood_rest_${sex}`, { days: REST_DAYS[sex] })}
+                  checked={restDays === REST_DAYS[sex]}
+                  onChange={() => setRestDays(REST_DAYS[sex])}
                 />
               ))}
             </View>

@@ -5,12 +5,9 @@ import Route from "lucide-react-native/icons/route"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-type Props = { request: BloodRequest; className?: string }
+type Props = { request: BloodRequest }
 
-const RouteButton = ({
-  request: { location, hospital },
-  className,
-}: Props): ReactElement | null => {
+const RouteButton = ({ request: { location, hospital } }: Props): ReactElement | null => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   if (!location) return null
@@ -21,7 +18,6 @@ const RouteButton = ({
       icon={Route}
       label={t("directions")}
       onPress={() => navigation.navigate("RoutePlanner", destination)}
-      className={className}
     />
   )
 }

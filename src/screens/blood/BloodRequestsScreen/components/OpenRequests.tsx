@@ -14,27 +14,31 @@ import { useTranslation } from "react-i18next"
 import { matchesUser } from "screens/blood/groups"
 import { useOpenRequests } from "screens/blood/useOpenRequests"
 import OpenRequestCard from "./OpenRequestCard"
+import OwnPendingRequests from "./OwnPendingRequests"
 
 const OpenRequests = ({ onlyMatching }: { onlyMatching: boolean }): ReactElement => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const user = useUser()
   const query = useOpenRequests(20 * SECOND)
-  const join = { label: t("blood_join"), onPress: () => navigation.navigate("DonorSettings") }
-  const listening = Boolean(user?.bloodGroup && user.bloodAlerts)
+  const optInAction = {
+    label: t("blood_join"),
+    onPress: () => navigation.navigate("DonorSettings"),
+  }
+  const hasAlertsEnabled = Boolean(user?.bloodGroup && user.bloodAlerts)
 
   const empty =
     onlyMatching && !user?.bloodGroup ? (
       <EmptyState icon={Droplet} title={t("blood_no_group")} text={t("blood_no_group_hint")}>
-        <Button {...join} />
+        <Button {...optInAction} />
       </EmptyState>
     ) : (
       <EmptyState
         icon={HeartHandshake}
         title={t(onlyMatching ? "blood_none_matching" : "blood_none")}
-        text={t(listening ? "blood_none_hint" : "blood_join_hint")}
+        text={t(hasAlertsEnabled ? "blood_none_hint" : "blood_join_hint")}
       >
-        {!listening && <Button {...join} />}
+        {!hasAlertsEnabled && <Button {...optInAction} />}
       </EmptyState>
     )
 
@@ -45,13 +49,14 @@ const OpenRequests = ({ onlyMatching }: { onlyMatching: boolean }): ReactElement
           cards
           items={onlyMatching ? requests.filter((request) => matchesUser(request, user)) : requests}
           renderItem={(request) => <OpenRequestCard request={request} />}
+          header={user && !onlyMatching ? <OwnPendingRequests /> : undefined}
           empty={empty}
           footer={
-            listening ? undefined : (
+            hasAlertsEnabled ? undefined : (
               <Notice
                 icon={BellRing}
                 text={t("blood_join_hint")}
-                action={join}
+                action={optInAction}
                 className="mx-4 my-2"
               />
             )

@@ -19,9 +19,9 @@ const ConsentForm = ({ onDone }: { onDone: () => void }): ReactElement => {
   const [changeProfile, { isLoading, error }] = useChangeProfileMutation()
   const [bloodGroup, setBloodGroup] = useState(user?.bloodGroup ?? null)
   const [bloodAlerts, setBloodAlerts] = useState(user?.bloodAlerts ?? false)
-  const [consents, setConsents] = useState(false)
+  const [hasConsented, setHasConsented] = useState(false)
 
-  const save = async (): Promise<void> => {
+  const saveProfile = async (): Promise<void> => {
     if ((await changeProfile({ bloodGroup, bloodAlerts })).error) return
     toast(t("saved"))
     onDone()
@@ -33,6 +33,7 @@ const ConsentForm = ({ onDone }: { onDone: () => void }): ReactElement => {
       action={user?.bloodGroup ? { label: t("cancel"), onPress: onDone } : undefined}
     >
       <OptionChips
+        equalWidth
         label={t("blood_your_group")}
         options={GROUP_OPTIONS}
         value={bloodGroup}
@@ -45,8 +46,8 @@ const ConsentForm = ({ onDone }: { onDone: () => void }): ReactElement => {
         <ChoiceRow
           role="checkbox"
           label={t("blood_consent")}
-          checked={consents}
-          onChange={setConsents}
+          checked={hasConsented}
+          onChange={setHasConsented}
         />
         <ChoiceRow
           role="switch"
@@ -61,9 +62,9 @@ const ConsentForm = ({ onDone }: { onDone: () => void }): ReactElement => {
         large
         writes
         label={t("save")}
-        disabled={!bloodGroup || !consents}
+        disabled={!bloodGroup || !hasConsented}
         busy={isLoading}
-        onPress={() => void save()}
+        onPress={() => void saveProfile()}
       />
     </GroupedCard>
   )

@@ -6,23 +6,24 @@ import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { serverNow } from "services/serverClock"
 
-const QUICK_HOURS = [3, 6, 24, 72] as const
+const PRESET_HOURS = [3, 6, 24, 72] as const
 
 type Props = { value: string; onChange: (deadline: string) => void; error?: string }
 
 const DeadlineField = ({ value, onChange, error }: Props): ReactElement => {
   const { t } = useTranslation()
   const now = useNow(MINUTE)
-  const [quick, setQuick] = useState<(typeof QUICK_HOURS)[number] | null>(null)
+  const [presetHours, setPresetHours] = useState<(typeof PRESET_HOURS)[number] | null>(null)
 
   return (
     <>
       <OptionChips
+        equalWidth
         label={t("blood_how_soon")}
-        options={QUICK_HOURS.map((hours) => ({ value: hours, label: t(`blood_hours_${hours}`) }))}
-        value={quick}
+        options={PRESET_HOURS.map((hours) => ({ value: hours, label: t(`blood_hours_${hours}`) }))}
+        value={presetHours}
         onChange={(hours) => {
-          setQuick(hours)
+          setPresetHours(hours)
           onChange(after(serverNow(), hours * HOUR).toISOString())
         }}
       />
@@ -33,7 +34,7 @@ const DeadlineField = ({ value, onChange, error }: Props): ReactElement => {
         latest={now + LONGEST_BLOOD_DEADLINE}
         error={error}
         onChange={(moment) => {
-          setQuick(null)
+          setPresetHours(null)
           onChange(moment)
         }}
       />

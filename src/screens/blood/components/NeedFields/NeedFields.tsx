@@ -16,7 +16,7 @@ import HospitalField from "./HospitalField"
 
 type Props = { control: Control<z.input<typeof newBloodRequestSchema>, unknown, NewBloodRequest> }
 
-/** What a new request and an edited one have in common. */
+/** The fields shared by the create form and the edit form. */
 const NeedFields = ({ control }: Props): ReactElement => {
   const { t } = useTranslation()
   const group = useController({ control, name: "bloodGroup" })
@@ -27,6 +27,7 @@ const NeedFields = ({ control }: Props): ReactElement => {
   return (
     <>
       <OptionChips<string>
+        equalWidth
         label={t("blood_group_needed")}
         options={GROUP_OPTIONS}
         value={group.field.value}
@@ -56,6 +57,7 @@ const NeedFields = ({ control }: Props): ReactElement => {
         inputMode="tel"
         autoComplete="tel"
         label={t("blood_phone")}
+        placeholder={t("blood_phone_example")}
         hint={t("blood_phone_hint")}
       />
     </>
