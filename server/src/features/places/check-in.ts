@@ -42,10 +42,7 @@ export const checkIn = (
       amount: CHECK_IN_POINTS,
       reason: "checkin",
       cause: place.id,
-      label: {
-        tr: `Ziyaret: ${place.name}`,
-        en: `Visit: ${inLanguage("en", place.name, place.nameEn)}`,
-      },
+      label: { tr: place.name, en: inLanguage("en", place.name, place.nameEn) },
     })
     await settleTasks(deps, tx, userId)
     return { ...visit, visitedAt: visit.visitedAt.toISOString(), pointsEarned }
