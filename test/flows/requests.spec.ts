@@ -140,3 +140,36 @@ test("with location denied the pin must be moved, and a killed app keeps the dra
   await page.button(t("media_open", { position: 1 })).click()
   await expect(page.getByRole("dialog").locator("img"), "with an expired token").toHaveCount(2)
 })
+
+test("an owner who says it is not fixed puts the request in the disputed queue", async ({
+  phone,
+  server,
+}) => {
+  const { id } = await sampleRequest(server, { status: "resolved" })
+  const page = await phone({ as: "resident", lang: "en", open: `requests/${id}` })
+  await page.button("No").click()
+
+  await expect(page.text(t("verdict_passed_on"))).toBeVisible()
+  expect(await sampleRequest(server, { status: "disputed" })).toMatchObject({ id })
+})
+
+test("a staff member who loses a race sees the other update and keeps their text", async ({
+  phone,
+  server,
+}) => {
+  const { id } = await sampleRequest(server, { status: "submitted" })
+  const page = await phone({ as: "staff", lang: "en", open: `staff/requests/${id}` })
+  await page.button(t("answer_open")).click()
+  await page.field("Message").fill("We are on our way.")
+
+  const colleague = await server.as("colleague")
+  await colleague.post(`/requests/${id}/updates`, {
+    toStatus: "rejected",
+    message: "Private land.",
+  })
+  await page.button("Send reply").click()
+
+  await expect(page.getByRole("alert")).toContainText("Rejected")
+  await expect(page.text("Private land.")).toBeVisible()
+  await expect(page.field("Message")).toHaveValue("We are on our way.")
+})

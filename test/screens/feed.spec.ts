@@ -46,3 +46,4 @@ scene("staff-event-preview", {
     await page.button(t("preview")).click()
   },
 })
+scene("home-together", { height: 1900 })

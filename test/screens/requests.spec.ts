@@ -55,6 +55,8 @@ staff("queue-photos", linkTo("staff/requests", { category: "road" }), {
 staff("queue-answer", linkTo("staff/requests", { status: "in_progress" }), {
   steps: async (page, t) => {
     await page.button(t("answer_open")).click()
+    await page.radio(/^(Çözüldü|Resolved)$/).click()
     await addPhotos(page, t, "roadworks")
   },
 })
+resident("request-pin", "requests/new", { steps: press("pin_change") })

@@ -77,6 +77,8 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
     created.on("dragstart", () => panned())
     created.on("moveend", () => rested(created))
     created.on("load", () => setDrawn(true))
+    // Offline, the basemap request fails and "load" may never fire.
+    created.on("error", () => setDrawn(true))
     rested(created)
     setMap(created)
     return created

@@ -1,4 +1,5 @@
 import Button from "components/Button/Button"
+import FooterBar from "components/FooterBar/FooterBar"
 import type { AppForm } from "hooks/useAppForm"
 import { type ReactElement, useState } from "react"
 import type { FieldValues } from "react-hook-form"
@@ -12,8 +13,8 @@ type Props<Values> = { submit: AppForm<FieldValues, Values>["submit"]; preview: 
 
 const PreviewButton = <Values,>({ submit, preview }: Props<Values>): ReactElement => {
   const { t } = useTranslation()
-  const [shown, setShown] = useState<Values | null>(null)
-  const close = (): void => setShown(null)
+  const [previewValues, setPreviewValues] = useState<Values | null>(null)
+  const closePreview = (): void => setPreviewValues(null)
 
   return (
     <>
@@ -21,18 +22,26 @@ const PreviewButton = <Values,>({ submit, preview }: Props<Values>): ReactElemen
         large
         kind="secondary"
         label={t("preview")}
-        onPress={submit((values) => Promise.resolve(setShown(values)))}
+        onPress={submit((values) => Promise.resolve(setPreviewValues(values)))}
         className="min-w-[8rem] flex-1 self-start"
       />
-      {shown !== null && (
+      {previewValues !== null && (
         <Modal
           animationType="slide"
           statusBarTranslucent
           navigationBarTranslucent
           aria-label={t("preview")}
-          onRequestClose={close}
+          onRequestClose={closePreview}
         >
-          {preview(shown, close)}
+          {preview(previewValues, closePreview)}
+          <FooterBar>
+            <Button
+              large
+              kind="secondary"
+              label={t("editor_close_preview")}
+              onPress={closePreview}
+            />
+          </FooterBar>
         </Modal>
       )}
     </>

@@ -20,7 +20,7 @@ const Segments = <Value,>({ label, options, value, onChange }: Choice<Value>): R
         >
           <View
             className={clsx(
-              "grow items-center justify-center rounded-[18px] px-2 py-1",
+              "grow items-center justify-center rounded-[18px] px-0.5 py-1",
               selected ? "bg-charcoal" : "bg-fill",
             )}
           >

@@ -14,7 +14,7 @@ type Props = {
   note?: ReactNode
   footer?: ReactNode
   updatedAt?: number
-  /** Makes it an editor's preview. */
+  /** When set, the page renders as the editor's preview. */
   onClosePreview?: () => void
 }
 
@@ -34,11 +34,9 @@ const PlacePage = ({ place, note, onClosePreview, ...screen }: Props): ReactElem
       <PlaceFacts place={place} />
       {note}
       <AppText selectable>{format.content(place.description, place.descriptionEn)}</AppText>
-      {hours ? (
-        <DetailSection title={t("guide_hours")}>
-          <AppText>{hours}</AppText>
-        </DetailSection>
-      ) : null}
+      <DetailSection title={t("guide_hours")}>
+        <AppText tone={hours ? "ink" : "muted"}>{hours || t("guide_hours_unknown")}</AppText>
+      </DetailSection>
       <DetailSection title={t("guide_location")}>
         <MapStrip point={place} label={name} />
       </DetailSection>

@@ -17,13 +17,13 @@ type Props = { request: ListedRequest & { likelyDuplicate?: boolean }; onPress: 
 const RequestRow = ({ request, onPress }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
-  const words = useRequestWords()
+  const labels = useRequestWords()
   return (
     <RecordRow
       title={request.title}
-      lines={[words.subject(request), `#${request.number} · ${format.ago(request.createdAt)}`]}
+      lines={[labels.subject(request), `#${request.number} · ${format.ago(request.createdAt)}`]}
       leading={
-        <View className="h-[72px] w-[72px] self-start overflow-hidden rounded-box">
+        <View className="aspect-square w-[72px] max-w-[20%] self-start overflow-hidden rounded-box">
           <Picture guarded mediaId={request.photoIds[0]} fallback={RequestDrawing} />
         </View>
       }

@@ -1,6 +1,6 @@
 import {
+  isOpenStatus,
   type ListedRequest,
-  NEXT_REQUEST_STATUSES,
   type RequestStatus,
   type RequestUpdate,
 } from "@meydan/contracts"
@@ -18,10 +18,13 @@ import TimelineStep, { type Step } from "./TimelineStep"
 
 type Update = RequestUpdate & { staffName?: string | null }
 
-/** The statuses between this one and being resolved. */
-const statusesAhead = (status: RequestStatus): RequestStatus[] => {
-  const next = NEXT_REQUEST_STATUSES[status].find((option) => option !== "rejected")
-  return next ? [next, ...statusesAhead(next)] : []
+const PROGRESS_STATUSES = ["in_review", "in_progress", "resolved"] as const
+
+/** The statuses after `status`, up to and including `resolved`. Empty for a closed request. */
+const getUpcomingStatuses = (status: RequestStatus): (typeof PROGRESS_STATUSES)[number][] => {
+  if (!isOpenStatus(status)) return []
+  const currentIndex = PROGRESS_STATUSES.findIndex((option) => option === status)
+  return PROGRESS_STATUSES.slice(currentIndex + 1)
 }
 
 const Answer = ({ update }: { update: Update }): ReactElement => {
@@ -45,24 +48,24 @@ const Timeline = ({
 }): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
-  const words = useRequestWords()
+  const labels = useRequestWords()
 
-  const reaching = (status: RequestStatus): Step => ({
+  const toStatusStep = (status: RequestStatus): Step => ({
     ...STATUS_LOOKS[status],
-    title: words.status(status),
+    title: labels.status(status),
   })
   const reply: Step = { icon: MessageSquare, tone: "muted", title: t("request_reply") }
 
   const steps: Step[] = [
-    { ...reaching("submitted"), stamp: format.moment(request.createdAt) },
+    { ...toStatusStep("submitted"), stamp: format.moment(request.createdAt) },
     ...request.updates.map((update) => ({
-      ...(update.toStatus === update.fromStatus ? reply : reaching(update.toStatus)),
+      ...(update.toStatus === update.fromStatus ? reply : toStatusStep(update.toStatus)),
       stamp: [format.moment(update.createdAt), update.staffName].filter(Boolean).join(" · "),
       body: <Answer update={update} />,
     })),
-    ...statusesAhead(request.status).map((status) => ({
+    ...getUpcomingStatuses(request.status).map((status) => ({
       ...STATUS_LOOKS[status],
-      title: t("request_step_ahead", { status: words.status(status) }),
+      title: t(`request_upcoming_${status}`),
     })),
   ]
 

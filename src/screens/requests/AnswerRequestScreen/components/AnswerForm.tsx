@@ -24,25 +24,27 @@ import { failureOf } from "services/failure"
 
 const AnswerForm = ({ request }: { request: RequestCase }): ReactElement => {
   const { t } = useTranslation()
-  const words = useRequestWords()
+  const labels = useRequestWords()
   const [answer] = useAnswerCivicRequestMutation()
-  const legal = NEXT_REQUEST_STATUSES[request.status]
-  const form = useAppForm(requestAnswerSchema, { toStatus: legal[0] ?? null, message: "" })
+  const nextStatuses = NEXT_REQUEST_STATUSES[request.status]
+  // A closing status cannot be undone, so it is never preselected.
+  const defaultStatus = nextStatuses.find(isOpenStatus) ?? null
+  const form = useAppForm(requestAnswerSchema, { toStatus: defaultStatus, message: "" })
   const status = useController({ control: form.control, name: "toStatus" }).field
   const [photoIds, setPhotoIds] = useState<string[]>([])
   const [uploading, setUploading] = useState(false)
-  const [openedAt] = useState(request.revision)
-  // It moves on only with a refusal, so a change that arrives in the background is never passed over.
-  const [revision, setRevision] = useState(openedAt)
-  const toStatus = legal.find((option) => option === status.value) ?? null
+  const [initialRevision] = useState(request.revision)
+  // Advances only after a 409, so a change loaded by a background refetch still causes a conflict.
+  const [revision, setRevision] = useState(initialRevision)
+  const toStatus = nextStatuses.find((option) => option === status.value) ?? null
 
-  const send = async ({ message }: RequestAnswer): Promise<void> => {
+  const sendAnswer = async ({ message }: RequestAnswer): Promise<void> => {
     const photoId = toStatus === "resolved" ? photoIds[0] : undefined
     try {
       await answer({ id: request.id, toStatus, message, photoId, revision }).unwrap()
     } catch (error) {
-      const newer = failureOf(error).details?.revision
-      if (typeof newer === "number") setRevision(newer)
+      const latestRevision = failureOf(error).details?.revision
+      if (typeof latestRevision === "number") setRevision(latestRevision)
       throw error
     }
   }
@@ -53,9 +55,9 @@ const AnswerForm = ({ request }: { request: RequestCase }): ReactElement => {
       form={form}
       uploading={uploading}
       saveLabel={t("answer_send")}
-      onSave={send}
+      onSave={sendAnswer}
     >
-      {request.revision === openedAt ? (
+      {request.revision === initialRevision ? (
         <View className="gap-2">
           <AppText variant="row">{request.title}</AppText>
           <RequestStatusPill status={request.status} />
@@ -66,11 +68,11 @@ const AnswerForm = ({ request }: { request: RequestCase }): ReactElement => {
           <Timeline request={request} />
         </>
       )}
-      {legal.length > 0 && (
+      {nextStatuses.length > 0 && (
         <OptionChips
           label={t("answer_status")}
           options={[
-            ...legal.map((value) => ({ value, label: words.status(value) })),
+            ...nextStatuses.map((value) => ({ value, label: labels.status(value) })),
             { value: null, label: t("answer_keep_status") },
           ]}
           value={toStatus}

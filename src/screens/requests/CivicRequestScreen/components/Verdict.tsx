@@ -10,24 +10,25 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useGiveVerdictMutation } from "services/api/requests"
+import PhotoComparison from "./PhotoComparison"
 
 /** Asks the owner of a resolved request whether it was really fixed. */
 const Verdict = ({ request }: { request: CivicRequest }): ReactElement => {
   const { t } = useTranslation()
-  const [give, { isLoading, originalArgs, error }] = useGiveVerdictMutation()
+  const [giveVerdict, { isLoading, originalArgs, error }] = useGiveVerdictMutation()
   if (!takesVerdict(request)) {
     return <Notice tone="success" title={t("verdict_thanks")} text={t("verdict_thanks_hint")} />
   }
 
-  const disputed = request.fixed === false
-  const choice = (fixed: boolean, label: string): ReactElement => (
+  const isDisputed = request.fixed === false
+  const renderButton = (fixed: boolean, label: string): ReactElement => (
     <Button
       writes
       kind={fixed ? "primary" : "secondary"}
       icon={fixed ? ThumbsUp : ThumbsDown}
       label={label}
       busy={isLoading && originalArgs?.fixed === fixed}
-      onPress={() => void give({ id: request.id, fixed })}
+      onPress={() => void giveVerdict({ id: request.id, fixed })}
       className="min-w-[45%] max-w-full grow"
     />
   )
@@ -36,16 +37,17 @@ const Verdict = ({ request }: { request: CivicRequest }): ReactElement => {
     <GroupedCard>
       <View aria-live="polite" className="gap-1">
         <AppText variant="row">
-          {t(disputed ? "verdict_passed_on" : `verdict_question_${request.kind}`)}
+          {t(isDisputed ? "verdict_passed_on" : `verdict_question_${request.kind}`)}
         </AppText>
         <AppText variant="secondary" tone="muted">
-          {t(disputed ? "verdict_passed_on_hint" : "verdict_hint")}
+          {t(isDisputed ? "verdict_passed_on_hint" : "verdict_hint")}
         </AppText>
       </View>
+      {!isDisputed && <PhotoComparison request={request} />}
       <FailureNotice error={error} />
       <View className="flex-row flex-wrap gap-2.5">
-        {!disputed && choice(false, t("verdict_no"))}
-        {choice(true, t(disputed ? "verdict_fixed_now" : "verdict_yes"))}
+        {!isDisputed && renderButton(false, t("verdict_no"))}
+        {renderButton(true, t(isDisputed ? "verdict_fixed_now" : "verdict_yes"))}
       </View>
     </GroupedCard>
   )

@@ -2,11 +2,11 @@ import { MAX_PAGE_SIZE, type QueuedRequest, type QueueFilters } from "@meydan/co
 import { pinMarker } from "components/MapMarks/MapMarks"
 import Notice from "components/Notice/Notice"
 import QueryView from "components/QueryView/QueryView"
-import type { MapMarker } from "device/map"
+import type { MapHandle, MapMarker } from "device/map"
 import { useRefetchOnReturn } from "hooks/useRefetchOnReturn"
 import { useDevice } from "hooks/useServices"
 import { useTown } from "hooks/useTown"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 import RequestRow from "screens/requests/components/RequestRow"
@@ -20,20 +20,26 @@ const QueueMap = ({ filters, onOpen }: Props): ReactElement => {
   const { t } = useTranslation()
   const { Map } = useDevice()
   const { centre } = useTown()
-  const words = useRequestWords()
+  const labels = useRequestWords()
   const query = useRequestQueueInfiniteQuery({ ...filters, limit: MAX_PAGE_SIZE })
   useRefetchOnReturn(query)
+  const mapRef = useRef<MapHandle>(null)
   const [selectedId, setSelectedId] = useState<string>()
   const requests = query.currentData?.pages.flatMap(({ items }) => items) ?? []
   const selected = requests.find(({ id }) => id === selectedId)
 
-  const markerOf = ({ id, lat, lng, title, status }: QueuedRequest): MapMarker => {
-    const label = `${title}, ${words.status(status)}`
-    const pin =
+  const toMarker = ({ id, lat, lng, title, status }: QueuedRequest): MapMarker => {
+    const point = { lat, lng }
+    const label = `${title}, ${labels.status(status)}`
+    const marker =
       id === selectedId
-        ? { ...pinMarker(id, { lat, lng }, label, colors.ink), layer: 3 }
-        : pinMarker(id, { lat, lng }, label)
-    return { ...pin, onPress: () => setSelectedId(id) }
+        ? { ...pinMarker(id, point, label, colors.ink), layer: 3 }
+        : pinMarker(id, point, label)
+    const handlePress = (): void => {
+      setSelectedId(id)
+      mapRef.current?.show({ centre: point })
+    }
+    return { ...marker, onPress: handlePress }
   }
 
   const note = query.hasNextPage
@@ -49,10 +55,11 @@ const QueueMap = ({ filters, onOpen }: Props): ReactElement => {
         <>
           <View className="mt-1 flex-1">
             <Map
+              ref={mapRef}
               key={JSON.stringify(filters)}
               label={t("map")}
               initialFocus={requests.length > 0 ? { points: requests } : { centre, zoom: 13 }}
-              markers={requests.map(markerOf)}
+              markers={requests.map(toMarker)}
               onPress={() => setSelectedId(undefined)}
             />
           </View>
