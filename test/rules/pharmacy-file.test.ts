@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest"
 import { loadTown } from "../../server/src/core/town.ts"
 import { readRotaFile } from "../../server/src/features/pharmacies/import/read-rota.ts"
-import { createDateCell, writeCsv, writeXlsx } from "../support/tables.ts"
+import { createDateCell, writeCsv, writeXlsx } from "../support/table-files.ts"
 
 const town = loadTown("towns/canakkale")
 

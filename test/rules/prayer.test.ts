@@ -5,7 +5,7 @@ import { timeInZone } from "../../server/src/core/town.ts"
 import { computePrayerTimes } from "../../server/src/features/prayer/compute.ts"
 import { readPrayerFile } from "../../server/src/features/prayer/import.ts"
 import { holds } from "../support/property.ts"
-import { createDateCell, writeCsv, writeXlsx } from "../support/tables.ts"
+import { createDateCell, writeCsv, writeXlsx } from "../support/table-files.ts"
 
 const time = timeInZone("Europe/Istanbul")
 const CANAKKALE = { lat: 40.1467, lng: 26.4086 }

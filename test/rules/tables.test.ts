@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest"
 import { parseDateTime } from "../../server/src/tables/date-time.ts"
 import { CellError, readTable } from "../../server/src/tables/read-table.ts"
 import { holds } from "../support/property.ts"
-import { createDateCell, writeCsv, writeTemporaryFile, writeXlsx } from "../support/tables.ts"
+import { createDateCell, writeCsv, writeTemporaryFile, writeXlsx } from "../support/table-files.ts"
 
 const SCHEMA = {
   headers: { name: ["İsim", "name"], date: ["Tarih"], note: ["Açıklama"] },

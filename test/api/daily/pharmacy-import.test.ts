@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from "vitest"
 import { runAdminCommand } from "../../support/admin-command.ts"
 import { createPharmacy, getNamesOnDuty } from "../../support/pharmacies.ts"
 import { suiteServer } from "../../support/suite.ts"
-import { writeCsv } from "../../support/tables.ts"
+import { writeCsv } from "../../support/table-files.ts"
 
 const HEADER = "Eczane;Telefon;Tarih;Enlem;Boylam;Bitiş Saati"
 const UNPINNED_ROW = "LODOS;02860000001;17.03.2026"

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from "vitest"
 import { runAdminCommand } from "../../support/admin-command.ts"
 import { suiteServer } from "../../support/suite.ts"
-import { writeCsv } from "../../support/tables.ts"
+import { writeCsv } from "../../support/table-files.ts"
 
 const HEADER = "Tarih;İmsak;Güneş;Öğle;İkindi;Akşam;Yatsı"
 const ROW = "17.03.2026;05:53;07:17;13:29;16:50;19:29;20:48"
