@@ -29,6 +29,9 @@ module.exports = {
       body: type(14, 22),
       secondary: type(13, 20),
       caption: type(12, 16),
+      // No line height: on iOS it shifts the text of a single-line TextInput and breaks its scrolling.
+      input: `${14 / 16}rem`,
+      inputLarge: `${20 / 16}rem`,
     },
     borderRadius: {
       none: "0px",

@@ -23,7 +23,11 @@ const Dialog = ({ open, onClose, title, text, icon, children }: DialogProps): Re
     aria-label={title}
     onRequestClose={onClose}
   >
-    <ScrollView className="bg-ink/50" contentContainerClassName="grow justify-center px-5 py-14">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      className="bg-ink/50"
+      contentContainerClassName="grow justify-center px-5 py-14"
+    >
       <View className="w-full max-w-[350px] gap-4 self-center rounded-card bg-surface p-5">
         <View className="items-center gap-3">
           {icon && <IconTile icon={icon} />}

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import { usePullToRefresh } from "hooks/usePullToRefresh"
 import type { ReactElement } from "react"
-import { ScrollView, View } from "react-native"
+import { Keyboard, ScrollView, View } from "react-native"
 
 const HALF_VISIBLE = { itemVisiblePercentThreshold: 50 }
 const FROM_THE_TOP = { disabled: true }
@@ -34,11 +34,17 @@ const ItemList = <Item extends { id: string | number }>({
   onItemSeen,
 }: ItemListProps<Item>): ReactElement => {
   const refreshControl = usePullToRefresh(onRefresh)
-  const scrolling = { refreshControl, keyboardShouldPersistTaps: "handled", tabIndex: 0 } as const
+  const scrollProps = {
+    refreshControl,
+    keyboardShouldPersistTaps: "handled",
+    // The keyboard overlays the list, so its last rows would be unreachable during a search.
+    onScrollBeginDrag: () => Keyboard.dismiss(),
+    tabIndex: 0,
+  } as const
 
   if (items.length === 0) {
     return (
-      <ScrollView contentContainerClassName="grow" {...scrolling}>
+      <ScrollView contentContainerClassName="grow" {...scrollProps}>
         {header}
         {empty}
       </ScrollView>
@@ -60,7 +66,7 @@ const ItemList = <Item extends { id: string | number }>({
       onViewableItemsChanged={({ changed }) =>
         changed.forEach(({ item, isViewable }) => isViewable && item && onItemSeen?.(item))
       }
-      {...scrolling}
+      {...scrollProps}
     />
   )
 }

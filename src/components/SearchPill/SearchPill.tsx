@@ -44,7 +44,7 @@ const SearchPill = (props: Props): ReactElement => {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        className="min-h-11 min-w-0 flex-1 p-0 font-regular text-body text-ink outline-none"
+        className="min-h-11 min-w-0 flex-1 p-0 font-regular text-input text-ink outline-none"
       />
       {props.value !== "" && (
         <IconButton icon={X} tone="muted" label={t("clear")} onPress={() => props.onChange("")} />

@@ -45,8 +45,9 @@ const TextField = ({
           textAlignVertical={input.multiline ? "top" : "center"}
           className={clsx(
             "min-w-0 flex-1 font-regular text-ink outline-none",
-            large ? "text-section" : "text-body",
-            input.multiline ? "min-h-[120px] p-3" : ["p-0", large ? "min-h-[60px]" : "min-h-11"],
+            input.multiline
+              ? "min-h-[120px] p-3 text-body"
+              : ["p-0", large ? "min-h-[60px] text-inputLarge" : "min-h-11 text-input"],
           )}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {

@@ -21,7 +21,7 @@ const SourceMark = ({ source, worded = false }: Props): ReactElement => {
   const { t } = useTranslation()
   const { icon: Glyph, tone, word } = SOURCES[source]
   return (
-    <View role="img" aria-label={t(word)} className="flex-row items-center gap-1">
+    <View accessible role="img" aria-label={t(word)} className="flex-row items-center gap-1">
       <Glyph size={14} strokeWidth={2.2} color={colors[tone]} />
       {worded && (
         <AppText variant="caption" weight={500} tone={tone}>
