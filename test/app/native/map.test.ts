@@ -12,7 +12,12 @@ const commands = vi.hoisted(() => ({
   redraw: vi.fn(),
 }))
 
-vi.mock("react-native", () => ({ Platform, View: "View", StyleSheet: {} }))
+vi.mock("react-native", () => ({
+  Platform,
+  PixelRatio: { get: () => 3 },
+  View: "View",
+  StyleSheet: {},
+}))
 vi.mock("react-native-maps", () => {
   const createHost =
     (type) =>
