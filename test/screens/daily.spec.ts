@@ -18,12 +18,10 @@ scene("pharmacies-no-position", {
 scene("prayer-times", { open: "prayer-times", states: true })
 scene("prayer-times-month", {
   open: importPartOfMonth,
+  height: 1200,
   steps: (page, t) => page.radio(t("prayer_view_month")).click(),
 })
-scene("prayer-home-card", {
-  steps: (page) =>
-    page.getByRole("timer").evaluate((timer) => timer.scrollIntoView({ block: "center" })),
-})
+scene("prayer-home-card", { height: 1900 })
 scene("staff-pharmacy-calendar", { as: "staff", open: "staff/pharmacies", states: true })
 scene("staff-pharmacy-assignment", {
   as: "staff",

@@ -15,7 +15,7 @@ export const pharmacies = pgTable("pharmacies", {
   id: primaryId(),
   /** The normalised name and the phone number. See `getPharmacyKey`. */
   key: text().notNull().unique(),
-  /** `key` at the last import. A file still matches the row after staff correct its name or phone. */
+  /** `key` at the first import, so that a file still matches after staff edit the name or phone. */
   importKey: text(),
   name: text().notNull(),
   phone: text().notNull(),

@@ -22,7 +22,7 @@ const NextPrayerSummary = ({ next }: { next: PrayerCountdown }): ReactElement =>
             {t(`prayer_${next.name}`)} {format.clock(next.startsAt)}
           </AppText>
         </View>
-        <AppText role="timer" weight={700} tone="accent">
+        <AppText weight={700} tone="accent">
           {t("prayer_remaining", { duration: format.duration(next.remainingSeconds) })}
         </AppText>
       </View>

@@ -7,7 +7,7 @@ const PROVINCE_RADIUS_METRES = 200_000
 
 const parseDegrees = (row: RotaRow, column: "lat" | "lng"): number => {
   const text = row[column].replace(",", ".").replace(/°$/, "")
-  const degrees = /^[+-]?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN
+  const degrees = text === "" ? NaN : Number(text)
   if (pointSchema.shape[column].safeParse(degrees).success) return degrees
   throw new CellError(column, "expected decimal degrees, such as 40,1467, in both coordinates")
 }

@@ -21,13 +21,13 @@ const DayCard = ({ day, isToday }: Props): ReactElement => {
   const dateLabel = format.day(day.date, t("daily_date_pattern"))
 
   return (
-    <View className="gap-2 px-4 py-3">
+    <View className="gap-3 px-4 py-2">
+      {next && (
+        <GroupedCard>
+          <NextPrayerSummary next={next} />
+        </GroupedCard>
+      )}
       <GroupedCard flush label={isToday ? `${t("today")} · ${dateLabel}` : dateLabel}>
-        {isToday && next && (
-          <View className="border-b border-hairline p-3.5">
-            <NextPrayerSummary next={next} />
-          </View>
-        )}
         <View className="flex-row flex-wrap p-1.5">
           {PRAYER_NAMES.map((name) => (
             <PrayerTile key={name} name={name} clock={day[name]} isNext={name === nextName} />

@@ -30,7 +30,8 @@ const MonthTable = ({ days, today }: Props): ReactElement => {
       <MonthTableRow
         key={day.date}
         variant={day.date === today ? "today" : "day"}
-        label={format.day(day.date, "d EEE") + marker}
+        label={format.day(day.date, "d") + marker}
+        weekday={format.day(day.date, "EEE")}
         cells={PRAYER_NAMES.map((name) => day[name])}
         spokenLabel={[format.day(day.date) + marker, ...spokenTimes].join(", ")}
       />
@@ -50,8 +51,8 @@ const MonthTable = ({ days, today }: Props): ReactElement => {
         <View aria-hidden>
           <MonthTableRow
             variant="header"
-            label={t("prayer_day_column")}
-            cells={PRAYER_NAMES.map((name) => t(`prayer_${name}`))}
+            label={t("prayer_column_day")}
+            cells={PRAYER_NAMES.map((name) => t(`prayer_column_${name}`))}
           />
         </View>
         <View role="list" className="pb-6">

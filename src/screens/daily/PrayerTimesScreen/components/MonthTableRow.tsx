@@ -12,28 +12,31 @@ const VARIANTS = {
 type Props = {
   variant: keyof typeof VARIANTS
   label: string
+  weekday?: string
   cells: string[]
   /** Screen readers on phones have no table semantics, so this names each cell's column. */
   spokenLabel?: string
 }
 
-const MonthTableRow = ({ variant, label, cells, spokenLabel }: Props): ReactElement => {
+const MonthTableRow = ({ variant, label, weekday, cells, spokenLabel }: Props): ReactElement => {
   const { background, weight, tone } = VARIANTS[variant]
   return (
     <View
       accessible
       role="listitem"
       aria-label={spokenLabel}
-      className={clsx("flex-row border-b border-hairline py-2.5", background)}
+      className={clsx("min-h-10 flex-row items-center border-b border-hairline p-1", background)}
     >
-      <AppText
-        variant="caption"
-        weight={600}
-        tone={tone}
-        className="min-w-[3.5rem] flex-[1.25] pl-2"
-      >
-        {label}
-      </AppText>
+      <View className="min-w-[2.5rem] flex-1 items-center">
+        <AppText variant="caption" weight={600} tone={tone}>
+          {label}
+        </AppText>
+        {weekday !== undefined && (
+          <AppText variant="caption" tone={variant === "today" ? "accent" : "muted"}>
+            {weekday}
+          </AppText>
+        )}
+      </View>
       {cells.map((cell, index) => (
         <AppText
           key={index}

@@ -17,7 +17,7 @@ const RotaCalendar = ({ selection }: { selection: DaySelection }): ReactElement 
   const { t } = useTranslation()
   const format = useFormat()
   const { time } = useTown()
-  const { selectedDay, selectDay, selectMonth } = selection
+  const { today, selectedDay, selectDay, selectMonth } = selection
   const query = useGetMonthDutiesQuery(getMonth(selectedDay))
   const refreshControl = usePullToRefresh(query.refetch)
 
@@ -25,6 +25,7 @@ const RotaCalendar = ({ selection }: { selection: DaySelection }): ReactElement 
     () => groupDutiesByDay(query.currentData ?? [], time),
     [query.currentData, time],
   )
+  const selectedDuties = dutiesByDay.get(selectedDay) ?? []
   const notes = Object.fromEntries(
     [...dutiesByDay].map(([day, duties]) => [
       day,
@@ -33,25 +34,28 @@ const RotaCalendar = ({ selection }: { selection: DaySelection }): ReactElement 
   )
 
   return (
-    <ScrollView contentContainerClassName="pb-6" refreshControl={refreshControl}>
-      <MonthCalendar
-        key={selection.today}
-        selected={selectedDay}
-        onSelect={selectDay}
-        onMonthChange={selectMonth}
-        notes={notes}
-      />
-      <AppText role="heading" variant="caption" weight={700} tone="muted" className="px-4 pt-4">
-        {format.capitals(format.day(selectedDay, t("daily_date_pattern")))}
-      </AppText>
-      <QueryView query={query}>
-        {() =>
-          dutiesByDay.get(selectedDay)?.map((duty) => <DutyRow key={duty.id} duty={duty} />) ?? (
+    <QueryView query={query}>
+      {() => (
+        <ScrollView contentContainerClassName="pb-6" refreshControl={refreshControl}>
+          <MonthCalendar
+            key={today}
+            selected={selectedDay}
+            onSelect={selectDay}
+            onMonthChange={selectMonth}
+            notes={notes}
+          />
+          <AppText role="heading" variant="caption" weight={700} tone="muted" className="px-4 pt-4">
+            {format.capitals(format.day(selectedDay, t("daily_date_pattern")))}
+          </AppText>
+          {selectedDuties.map((duty) => (
+            <DutyRow key={duty.id} duty={duty} />
+          ))}
+          {selectedDuties.length === 0 && (
             <Notice tone="warning" text={t("pharmacy_day_empty")} className="mx-4 mt-2" />
-          )
-        }
-      </QueryView>
-    </ScrollView>
+          )}
+        </ScrollView>
+      )}
+    </QueryView>
   )
 }
 
