@@ -62,6 +62,7 @@ export const productionSettingsSchema = serverSettingsSchema.extend({
   ASSISTANT_TIMEOUT_MS: count.min(1000).max(180_000).default(12_000),
   SENTRY_DSN: httpUrl.optional(),
 })
+export type ProductionSettings = z.infer<typeof productionSettingsSchema>
 
 /** The environment, completed from `.env`. An empty value counts as unset. */
 export const readEnvironment = (): Record<string, string | undefined> => {
