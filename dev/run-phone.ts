@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { OperatorError } from "../server/src/core/errors.ts"
 import { runMain } from "../server/src/core/process.ts"
 import { readEnvironment } from "../server/src/settings.ts"
-import { runExpo } from "./expo.ts"
+import { projectRoot, runExpo } from "./expo.ts"
 
 const METRO_PORT = "8081"
 
@@ -35,7 +35,9 @@ runMain(async () => {
   await assertDevServerRunning(apiUrl)
 
   // A debug build runs whichever entry point Metro serves: here, dev/phone/index.ts.
-  const metro = runExpo(["start", "dev/phone", "--localhost", "--port", METRO_PORT], {
+  const metro = runExpo(["start", "--localhost", "--port", METRO_PORT], {
+    // NativeWind injects no styles unless the working directory is Metro's project root.
+    cwd: join(projectRoot, "dev/phone"),
     stdio: ["ignore", "inherit", "inherit"],
     env: { API_URL: apiUrl },
   })

@@ -24,6 +24,8 @@ const checkPhoneBundle = ({ platform, code, modulePaths }: PhoneBundle): string[
   const errors = checkModules(platform, modulePaths)
   // Otherwise a change in the source map's path format would make the module check pass vacuously.
   if (!modulePaths.includes("src/App.tsx")) errors.push(`${platform} does not list src/App.tsx`)
+  // A misconfigured NativeWind emits no rules and no error.
+  if (!code.includes('"text-figure":{')) errors.push(`${platform} lacks the Tailwind styles`)
   if (!code.includes(BUILD_ENVIRONMENT.API_URL)) errors.push(`${platform} lacks API_URL`)
   if (code.includes(BUILD_ENVIRONMENT.AUTH_SECRET)) errors.push(`${platform} includes AUTH_SECRET`)
   return errors
