@@ -8,6 +8,7 @@ import { answerFailure } from "./http/failure.ts"
 import { mountEndpoints } from "./http/mount.ts"
 import { openApiDocument } from "./http/openapi.ts"
 import { type PreparedJson, prepareJson } from "./http/prepared-json.ts"
+import { CachingRouter } from "./http/router.ts"
 
 export type App = Hono<HttpEnv>
 
@@ -28,7 +29,7 @@ const endpoints: Endpoint[] = [
 ]
 
 /** Adds the API to `app`, after any middleware and routes that an entry point has put there. */
-export const buildApp = (deps: Deps, app: App = new Hono()): App => {
+export const buildApp = (deps: Deps, app: App = new Hono({ router: new CachingRouter() })): App => {
   mountEndpoints(app, deps, endpoints, authenticate)
   app.notFound((c) => answerFailure(deps.log, new AppError("not_found"), c))
   app.onError((error, c) => answerFailure(deps.log, error, c))

@@ -5,6 +5,9 @@ import { AppError } from "../core/errors.ts"
 import type { HttpContext } from "./endpoint.ts"
 
 export const languageOf = (c: HttpContext): Language => {
+  // The app sends exactly "tr" or "en", which needs no negotiation.
+  const header = c.env.incoming.headers["accept-language"] ?? "tr"
+  if (header === "tr" || header === "en") return header
   const preferred = accepts(c, {
     header: "Accept-Language",
     supports: ["tr", "en"],

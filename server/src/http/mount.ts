@@ -2,7 +2,7 @@ import type { Hono, MiddlewareHandler } from "hono"
 import { bodyLimit } from "hono/body-limit"
 import type { Deps } from "../core/deps.ts"
 import { AppError } from "../core/errors.ts"
-import type { Access, Caller, Endpoint, HttpContext, HttpEnv } from "./endpoint.ts"
+import type { Access, Call, Caller, Endpoint, HttpContext, HttpEnv } from "./endpoint.ts"
 import { checked, languageOf, readJson } from "./input.ts"
 
 const KILOBYTE = 1024
@@ -22,6 +22,15 @@ const limitBody = (maxSize: number): MiddlewareHandler =>
     },
   })
 
+const toResponse = (spec: Endpoint, c: HttpContext, result: unknown): Response => {
+  if (result instanceof Response) return result
+  if (!spec.reply) return c.body(null, 204)
+  return c.body(JSON.stringify(spec.reply.parse(result)), spec.status ?? 200, {
+    "Content-Type": "application/json; charset=utf-8",
+    "Cache-Control": "no-store",
+  })
+}
+
 export const mountEndpoints = (
   app: Hono<HttpEnv>,
   deps: Deps,
@@ -38,26 +47,37 @@ export const mountEndpoints = (
     return caller
   }
 
-  const serve = async (spec: Endpoint, c: HttpContext): Promise<Response> => {
-    c.env.route = spec.path
-    if (c.req.url.includes("%00")) throw new AppError("unreadable_input")
+  const buildCall = (spec: Endpoint, c: HttpContext, caller: Caller | undefined): Call => {
     const language = languageOf(c)
-    const result = await spec.handle({
+    return {
       deps,
       c,
       language,
-      caller: spec.access === "public" ? undefined : await admit(c, spec.access),
+      caller,
       params: spec.params && checked(spec.params, c.req.param(), language),
       query: spec.query && checked(spec.query, c.req.query(), language),
       headers: spec.headers && checked(spec.headers, c.req.header(), language),
-      body: spec.body && checked(spec.body, await readJson(c), language),
-    })
+      body: undefined,
+    }
+  }
+
+  const invokeHandlerAsync = async (spec: Endpoint, c: HttpContext): Promise<unknown> => {
+    const caller = spec.access === "public" ? undefined : await admit(c, spec.access)
+    const call = buildCall(spec, c, caller)
+    if (spec.body) call.body = checked(spec.body, await readJson(c), call.language)
+    return spec.handle(call)
+  }
+
+  // Not async: @hono/node-server has a faster path for a Response that is returned synchronously.
+  const handleRequest = (spec: Endpoint, c: HttpContext): Response | Promise<Response> => {
+    c.env.route = spec.path
+    if (c.req.url.includes("%00")) throw new AppError("unreadable_input")
+    const result =
+      spec.access === "public" && !spec.body
+        ? spec.handle(buildCall(spec, c, undefined))
+        : invokeHandlerAsync(spec, c)
     if (result instanceof Response) return result
-    if (!spec.reply) return c.body(null, 204)
-    return c.body(JSON.stringify(spec.reply.parse(result)), spec.status ?? 200, {
-      "Content-Type": "application/json; charset=utf-8",
-      "Cache-Control": "no-store",
-    })
+    return Promise.resolve(result).then((value) => toResponse(spec, c, value))
   }
 
   // A fixed path such as /vouchers/redeem must be tried before /vouchers/{id}.
@@ -67,6 +87,6 @@ export const mountEndpoints = (
     if (spec.method !== "get") {
       app.on(spec.method, path, limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES))
     }
-    app.on(spec.method, path, (c) => serve(spec, c))
+    app.on(spec.method, path, (c) => handleRequest(spec, c))
   }
 }

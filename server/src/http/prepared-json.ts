@@ -5,26 +5,39 @@ import type { HttpContext } from "./endpoint.ts"
 /** Answers a call with a body that was serialised once. */
 export type PreparedJson = (c: HttpContext) => Response
 
+type Representation = { body: Buffer; headers: Record<string, string> }
+
+/** The headers are built once and shared between responses, to avoid a copy per request. */
+const createRepresentation = (body: Buffer, headers: Record<string, string>): Representation => ({
+  body,
+  headers: {
+    ...headers,
+    "Content-Type": "application/json; charset=utf-8",
+    "Content-Length": String(body.length),
+  },
+})
+
 /** For replies that many callers share. They carry an ETag and are compressed once, on demand. */
 export const prepareJson = (value: unknown): PreparedJson => {
-  const plain = Buffer.from(JSON.stringify(value))
-  const headers = {
-    "Content-Type": "application/json; charset=utf-8",
-    "Cache-Control": "no-cache",
-    ETag: `W/"${hash("sha1", plain, "base64url")}"`,
-    Vary: "Accept-Encoding",
-  }
-  let gzipped: Buffer | undefined
+  const json = Buffer.from(JSON.stringify(value))
+  const etag = `W/"${hash("sha1", json, "base64url")}"`
+  const cacheHeaders = { "Cache-Control": "no-cache", ETag: etag, Vary: "Accept-Encoding" }
+  const uncompressed = createRepresentation(json, cacheHeaders)
+  let compressed: Representation | undefined
+
+  const getCompressed = (): Representation =>
+    (compressed ??= createRepresentation(gzipSync(json), {
+      ...cacheHeaders,
+      "Content-Encoding": "gzip",
+    }))
 
   return (c) => {
-    const asked = c.env.incoming.headers
-    if (asked["if-none-match"]?.includes(headers.ETag)) {
-      return new Response(null, { status: 304, headers: { ...headers } })
+    const requestHeaders = c.env.incoming.headers
+    if (requestHeaders["if-none-match"]?.includes(etag)) {
+      return new Response(null, { status: 304, headers: cacheHeaders })
     }
-    if (!asked["accept-encoding"]?.includes("gzip")) {
-      return new Response(plain, { headers: { ...headers } })
-    }
-    gzipped ??= gzipSync(plain)
-    return new Response(gzipped, { headers: { ...headers, "Content-Encoding": "gzip" } })
+    const acceptsGzip = requestHeaders["accept-encoding"]?.includes("gzip")
+    const { body, headers } = acceptsGzip ? getCompressed() : uncompressed
+    return new Response(body, { headers })
   }
 }
