@@ -62,7 +62,10 @@ const readHeader = (cells: string[], needed: string[]): string[] => {
   const header = cells.map((cell) => cell.trim().toLowerCase())
   const missing = needed.filter((column) => !header.includes(column))
   if (missing.length > 0) {
-    throw new Error(`its comma-separated first line lacks ${missing.join(", ")}`)
+    const firstLine = JSON.stringify(cells.join(",").slice(0, 100))
+    throw new Error(
+      `expected a comma-separated header with ${missing.join(", ")}, found ${firstLine}`,
+    )
   }
   return header
 }
@@ -104,7 +107,9 @@ export const openArchive = async (bytes: Buffer, report: ImportReport): Promise<
         (column) => cells[columns.indexOf(column)]?.replace(CONTROL_CHARACTERS, " ").trim() ?? "",
       )
     }).catch((error: unknown) => {
-      throw new OperatorError(`${table} cannot be read: ${rootCause(error).message}`)
+      const { code, message } = rootCause(error)
+      const hint = code === "ERR_ENCODING_INVALID_ENCODED_DATA" ? ". Save the file as UTF-8." : ""
+      throw new OperatorError(`${table} cannot be read: ${message}${hint}`)
     })
     report.progress(`${table}: ${rows} rows`)
     return rows
