@@ -16,11 +16,15 @@ import NearbySheet from "./components/NearbySheet"
 import SheetStage from "./components/SheetStage"
 import StopSheet from "./components/StopSheet"
 
+/** The height of the search pill and the line chips at the default text size. */
+const INITIAL_OVERLAY_HEIGHT = 104
+
 /** What is open lives in the route's params, so a link, a search result and a tap act alike. */
 const BusMapScreen = ({ navigation, route }: TabProps<"Buses">): ReactElement => {
   const { top } = useSafeAreaInsets()
   const { stopId, lineId, vehicleId } = route.params ?? {}
   const [viewport, setViewport] = useState<MapViewport>()
+  const [overlayHeight, setOverlayHeight] = useState(INITIAL_OVERLAY_HEIGHT)
   const stops = useBusStops()
   const stop = stopId ? stops.currentData?.find(({ id }) => id === stopId) : undefined
 
@@ -31,7 +35,7 @@ const BusMapScreen = ({ navigation, route }: TabProps<"Buses">): ReactElement =>
   }, [select, vehicleId, stop])
   useBackButton(useIsFocused() && Boolean(vehicleId ?? stop ?? lineId), closeTopmost)
 
-  const sheet = (): ReactElement => {
+  const renderSheet = (): ReactElement => {
     const actions = { onSelect: select, onClose: closeTopmost }
     if (vehicleId)
       return <BusSheet key={vehicleId} vehicleId={vehicleId} stopId={stopId} {...actions} />
@@ -46,15 +50,23 @@ const BusMapScreen = ({ navigation, route }: TabProps<"Buses">): ReactElement =>
         lineId={lineId}
         vehicleId={vehicleId}
         viewport={viewport}
+        overlayHeight={overlayHeight}
         onViewportChange={setViewport}
         onSelect={select}
       />
-      <View pointerEvents="box-none" className="absolute inset-x-0" style={{ top }}>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0"
+        style={{ top }}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setOverlayHeight(Math.max(INITIAL_OVERLAY_HEIGHT, layout.height))
+        }
+      >
         <OfflineStrip updatedAt={stops.fulfilledTimeStamp} />
         <MapControls lineId={lineId} onSelect={select} />
         <LiveDataBanner className="mx-4 border border-outline" />
       </View>
-      {sheet()}
+      {renderSheet()}
     </SheetStage>
   )
 }

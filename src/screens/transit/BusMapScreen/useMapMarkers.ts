@@ -14,6 +14,8 @@ import type { Bus } from "../hooks/useVehicles"
 
 /** Above this count, buses are static dots, because labels overlap and animation drops frames. */
 const MAX_DETAILED_MARKERS = 60
+/** Below this zoom level, line names would overlap. */
+const MIN_LABEL_ZOOM = 13
 
 export type MapScene = {
   stop?: Stop
@@ -60,6 +62,7 @@ export const useBusMarkers = (
         bus.vehicleId === vehicleId ||
         (inView(bus, viewport) && (!lineId || bus.lineId === lineId)),
     )
+    const showLabels = !lineId && zoomLevelOf(viewport) >= MIN_LABEL_ZOOM
     return visibleBuses.map((bus) => {
       const followed = bus.vehicleId === vehicleId
       const line = lookOfLine(lines, bus.lineId)
@@ -68,7 +71,7 @@ export const useBusMarkers = (
         return { ...createBusDotMarker(t, bus, line), onPress }
       }
       return {
-        ...busMarker(t, bus, line, { named: followed || !lineId, followed }),
+        ...busMarker(t, bus, line, { named: followed || showLabels, followed }),
         glide,
         onPress,
       }

@@ -1,4 +1,4 @@
-import { DAY, SECOND, type Stop } from "@meydan/contracts"
+import { DAY, SECOND, shiftDay, type Stop } from "@meydan/contracts"
 import GroupedCard from "components/GroupedCard/GroupedCard"
 import { useBusStops } from "hooks/useBusNetwork"
 import { usePosition } from "hooks/usePosition"
@@ -16,12 +16,15 @@ import { useOpenBusMap } from "../hooks/useOpenBusMap"
 import ServiceNotices from "./ServiceNotices"
 import StopSummaries from "./StopSummaries"
 
-/** Caches today's timetable of each stop, which is the fallback for its arrivals when offline. */
+/** Caches each stop's timetables for today and tomorrow: the fallback for its arrivals when offline. */
 const usePrefetchTimetables = (stops: Stop[]): void => {
   const day = useToday()
   const prefetchTimetable = transitApi.usePrefetch("stopTimetable", { ifOlderThan: DAY / SECOND })
   useEffect(() => {
-    for (const stop of stops) void prefetchTimetable({ stopId: stop.id, day })
+    for (const stop of stops) {
+      void prefetchTimetable({ stopId: stop.id, day })
+      void prefetchTimetable({ stopId: stop.id, day: shiftDay(day, 1) })
+    }
   }, [stops, day, prefetchTimetable])
 }
 

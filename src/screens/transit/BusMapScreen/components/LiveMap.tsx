@@ -19,11 +19,11 @@ import { useGlide } from "../../hooks/useGlide"
 import { useEarlySecondPoll, useVehicles } from "../../hooks/useVehicles"
 import { useCamera } from "../useCamera"
 import { type MapScene, useBusMarkers, useStopMarkers } from "../useMapMarkers"
-import { CONTROLS_HEIGHT } from "./MapControls"
 import { useStage } from "./SheetStage"
 
 /** A stop's mark is small, or it would cover its twin. A tap this many points off still opens it. */
-const THUMB_REACH = 22
+const STOP_HIT_RADIUS = 22
+const MIN_UNCOVERED_HEIGHT = 96
 const BUTTONS = { position: "absolute", right: 16, bottom: 12 } as const
 
 const useLinePaths = (lineId?: string | null, only?: Direction): MapPath[] | undefined => {
@@ -41,10 +41,14 @@ const useLinePaths = (lineId?: string | null, only?: Direction): MapPath[] | und
   )
 }
 
-type Props = MapScene & { onViewportChange: (viewport: MapViewport) => void }
+type Props = MapScene & {
+  /** The height of the controls and banners that cover the top of the map. */
+  overlayHeight: number
+  onViewportChange: (viewport: MapViewport) => void
+}
 
-/** It alone listens to the buses, so a refresh renders nothing else on the screen. */
-const LiveMap = ({ onViewportChange, ...scene }: Props): ReactElement => {
+/** The screen's only subscriber to vehicle positions, so that a refresh re-renders nothing else. */
+const LiveMap = ({ overlayHeight, onViewportChange, ...scene }: Props): ReactElement => {
   const { t } = useTranslation()
   const { Map } = useDevice()
   const { centre } = useTown()
@@ -61,15 +65,15 @@ const LiveMap = ({ onViewportChange, ...scene }: Props): ReactElement => {
   const busMarkers = useBusMarkers(scene, buses, useGlide(answeredAt))
   const userMarkers = useMemo(() => (user ? [userMarker(user, t("my_position"))] : []), [user, t])
 
-  const pressed = (point: Point): void => {
+  const handleMapPress = (point: Point): void => {
     if (!scene.viewport) return
     const targets = stopMarkers.map((marker) => ({ ...marker.point, open: marker.onPress }))
-    const [target] = nearestTo(point, targets, 1, THUMB_REACH * metresPerPoint(scene.viewport))
+    const [target] = nearestTo(point, targets, 1, STOP_HIT_RADIUS * metresPerPoint(scene.viewport))
     if (target) target.open?.()
     else scene.onSelect({ stopId: undefined, vehicleId: undefined })
   }
 
-  const aboveSheet = useAnimatedStyle(() => ({
+  const buttonsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(-restingHeight, sheetTop.get() - height) }],
   }))
 
@@ -79,14 +83,17 @@ const LiveMap = ({ onViewportChange, ...scene }: Props): ReactElement => {
         ref={camera.map}
         label={t("bus_map")}
         initialFocus={{ centre, zoom: STREET_ZOOM }}
-        padding={{ top: top + CONTROLS_HEIGHT, bottom: restingHeight }}
+        padding={{
+          top: Math.min(top + overlayHeight, height - restingHeight - MIN_UNCOVERED_HEIGHT),
+          bottom: restingHeight,
+        }}
         markers={[...userMarkers, ...stopMarkers, ...busMarkers]}
         paths={paths}
-        onPress={pressed}
+        onPress={handleMapPress}
         onPan={camera.release}
         onViewportChange={onViewportChange}
       />
-      <Animated.View style={[BUTTONS, aboveSheet]}>
+      <Animated.View style={[BUTTONS, buttonsStyle]}>
         <View className="gap-2">
           {followed && !camera.following && (
             <IconButton

@@ -9,9 +9,6 @@ import { useTranslation } from "react-i18next"
 import { FlatList, View } from "react-native"
 import type { MapSelection } from "../../hooks/useOpenBusMap"
 
-/** The part of the map that the search pill and the chips cover. */
-export const CONTROLS_HEIGHT = 104
-
 type Props = { lineId?: string; onSelect: (change: MapSelection) => void }
 
 const MapControls = ({ lineId, onSelect }: Props): ReactElement => {

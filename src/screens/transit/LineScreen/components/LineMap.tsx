@@ -1,5 +1,6 @@
+import type { Point } from "@meydan/contracts"
 import IconButton from "components/IconButton/IconButton"
-import { pinMarker } from "components/MapMarks/MapMarks"
+import type { MapMarker } from "device/map"
 import { useDevice } from "hooks/useServices"
 import Maximize2 from "lucide-react-native/icons/maximize-2"
 import { type ReactElement, useMemo } from "react"
@@ -10,7 +11,25 @@ import { busMarker } from "../../components/markers"
 import { useOpenBusMap } from "../../hooks/useOpenBusMap"
 import { type LineWay, useBusesOn } from "../useBusesOn"
 
-/** The whole line at a glance. It is still, so that dragging it scrolls the page. */
+const createTerminusMarkers = ({ line, way }: LineWay, points: Point[]): MapMarker[] =>
+  [0, -1].flatMap((index) => {
+    const [point, stop] = [points.at(index), way.stops.at(index)]
+    if (!point || !stop) return []
+    return {
+      id: `terminus ${index}`,
+      point,
+      label: stop.name,
+      look: `terminus ${line.colour}`,
+      view: (
+        <View
+          className="h-4 w-4 rounded-full border-4 bg-surface"
+          style={{ borderColor: line.colour }}
+        />
+      ),
+    }
+  })
+
+/** An overview of the line. It ignores gestures, so that dragging it scrolls the page. */
 const LineMap = ({ line, way }: LineWay): ReactElement => {
   const { t } = useTranslation()
   const { Map } = useDevice()
@@ -29,7 +48,7 @@ const LineMap = ({ line, way }: LineWay): ReactElement => {
           initialFocus={{ points }}
           paths={paths}
           markers={[
-            ...points.slice(-1).map((end) => pinMarker("end", end, way.headsign, line.colour)),
+            ...createTerminusMarkers({ line, way }, points),
             ...buses.map((bus) => ({ ...busMarker(t, bus, line), glide })),
           ]}
         />
