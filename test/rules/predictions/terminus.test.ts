@@ -39,6 +39,12 @@ describe("a bus waiting at the terminus", () => {
     expect(getArrival(getLastResult(reports), "500,0")).toBeGreaterThan(toEpochMs("08:01"))
   })
 
+  test("keeps an inferred trip that is 6 minutes overdue", () => {
+    const options = { startAt: toEpochMs("07:58"), intervalSeconds: 60, lineId: "A" }
+    const bus = getLastResult(buildReports(Array(9).fill("4000,0"), options))
+    expect(bus.run.trip.id).toBe("Aback-08:00")
+  })
+
   test("departs immediately if it is overdue", () => {
     const startAt = toEpochMs("08:04")
     const bus = getLastResult(buildReports(["0,0"], { startAt, tripId: "Aout-08:00" }))

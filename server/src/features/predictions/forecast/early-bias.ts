@@ -18,7 +18,7 @@ const RECORD_KEY = "error-budget"
 const RECORD_LENGTH = 4
 const ERROR_INDEX = 0
 const BUDGET_INDEX = 1
-const ERROR_MEAN: MeanOptions = { priorWeight: 20_000, windowSize: 500_000 }
+const ERROR_MEAN: MeanOptions = { priorWeight: 40_000, windowSize: 500_000 }
 const PRIOR_ERROR_SECONDS = 60
 
 export const recordErrors = (

@@ -27,17 +27,22 @@ type Evaluator = {
   drainAccuracy: () => AccuracyCounts
 }
 
+/** The error of carrying the delay forward. Without a trip, that of the scheduled travel time. */
+const getBaselineErrorSeconds = ({ vehicle, base, actualSeconds }: ObservedArrival): number => {
+  if (vehicle.delaySeconds === undefined) return actualSeconds - base.scheduledSeconds
+  const arrivalDelaySeconds = base.delaySeconds + actualSeconds - getBaseSeconds(base)
+  return arrivalDelaySeconds - vehicle.delaySeconds
+}
+
 export const createEvaluator = (store: ModelStore): Evaluator => {
   const pendingForecasts = new WeakMap<Traversal, PackedForecast[]>()
   let counts = createAccuracyCounts()
 
   const scorePrediction = (arrival: ObservedArrival, predictedSeconds: number): void => {
-    const { vehicle, base, actualSeconds } = arrival
+    const { actualSeconds } = arrival
     countPrediction(counts, predictedSeconds, actualSeconds)
-    if (vehicle.delaySeconds === undefined || actualSeconds >= MAX_SCORED_SECONDS) return
-    const arrivalDelaySeconds = base.delaySeconds + actualSeconds - getBaseSeconds(base)
-    const baselineErrorSeconds = arrivalDelaySeconds - vehicle.delaySeconds
-    recordErrors(store, actualSeconds - predictedSeconds, baselineErrorSeconds)
+    if (actualSeconds >= MAX_SCORED_SECONDS) return
+    recordErrors(store, actualSeconds - predictedSeconds, getBaselineErrorSeconds(arrival))
   }
 
   return {

@@ -20,11 +20,15 @@ export type ObservedArrival = {
 
 type Regressions = { residual: Regression; uncertainty: Regression }
 
+/** For the two groups of `getResidualFeatures`: unknown sign, then positive. */
+const RESIDUAL_PRIORS = [...Array<number>(9).fill(0), ...Array<number>(9).fill(0.2)]
+
 const defineRegressions = (state: string): Regressions => ({
   residual: {
     key: `residual:${state}`,
-    featureCount: 18,
-    regularisation: 2000,
+    featureCount: RESIDUAL_PRIORS.length,
+    priorCoefficients: RESIDUAL_PRIORS,
+    regularisation: 8000,
     windowSize: 500_000,
   },
   uncertainty: {
@@ -48,28 +52,30 @@ const getResidualFeatures = (vehicle: VehicleFeatures, base: BasePrediction): nu
   const fastRamp = unabsorbedSeconds / (unabsorbedSeconds + 30)
   const slowRamp = unabsorbedSeconds / (unabsorbedSeconds + 600)
   return [
-    // Biases of the base prediction.
+    // Group 1, whose sign varies between towns: biases of the base prediction.
     vehicle.isWaiting ? 100 : 10,
     vehicle.secondsToDeparture > 0 ? 60 : 0,
     30 * fastRamp,
     0.3 * unabsorbedSeconds,
     0.5 * Math.min(base.holdingSeconds, 180),
     base.scheduledSeconds - base.travelSeconds,
-    // Schedule recovery: early buses slow down and late buses speed up.
-    slowRamp * clamp(delaySeconds, -300, 0),
-    slowRamp * clamp(delaySeconds, 0, 300),
     0.3 * slowRamp * clamp(delaySeconds, -900, 900),
-    // Persistence of traffic conditions and of the driver's speed.
+    20 * Math.min(1, vehicle.stationarySeconds / 30),
+    vehicle.isOnShape ? 0 : 60,
+
+    // Group 2, which correlates positively with the residual.
+    // Early buses slow down and late buses speed up.
+    slowRamp * clamp(-delaySeconds, 0, 300),
+    slowRamp * clamp(-delaySeconds, -300, 0),
+    // Traffic conditions and a driver's speed persist.
     base.congestionSeconds,
     30 * fastRamp * vehicle.shortTermSlowdown,
     200 * slowRamp * vehicle.mediumTermSlowdown,
     unabsorbedSeconds * vehicle.longTermSlowdown,
     unabsorbedSeconds * vehicle.fleetSlowdown,
-    // The vehicle's current state.
-    20 * Math.min(1, vehicle.stationarySeconds / 30),
+    // A stationary bus tends to remain stationary.
     0.3 * Math.min(vehicle.stationarySeconds, 300),
     vehicle.isAtStop ? 20 : 0,
-    vehicle.isOnShape ? 0 : 60,
   ]
 }
 
@@ -99,6 +105,10 @@ export const createArrivalEstimator = (
   }
 }
 
+/** A Huber weight times a Cauchy weight, so that an outlier such as a breakdown has almost none. */
+const getRobustWeight = (scaledError: number): number =>
+  1 / (Math.max(0.5, scaledError) * (1 + (scaledError / 4) ** 2))
+
 const trainRegressions = (
   store: ModelStore,
   regressions: Regressions,
@@ -112,8 +122,7 @@ const trainRegressions = (
     const residual = actualSeconds - getBaseSeconds(base)
     const scale = getPriorUncertainty(base)
     const scaledError = Math.abs(residual - predictResidual(features)) / scale
-    // Huber weights limit the influence of outliers, such as a breakdown.
-    const weight = 1 / (Math.max(0.5, scaledError) * scale ** 2)
+    const weight = getRobustWeight(scaledError) / scale ** 2
     residualSamples.push({ features, target: residual, weight })
     uncertaintySamples.push({
       features: getUncertaintyFeatures(vehicle, base),

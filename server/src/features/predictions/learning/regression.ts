@@ -1,9 +1,11 @@
 import type { ModelStore } from "./model-store.ts"
 
-/** An online ridge regression. Its coefficients start at zero. */
+/** An online ridge regression. */
 export type Regression = {
   key: string
   featureCount: number
+  /** The values that the coefficients start at and are shrunk towards. Zeros by default. */
+  priorCoefficients?: readonly number[]
   /** The L2 penalty. */
   regularisation: number
   /** The sample count over which old samples decay by a factor of e. */
@@ -21,9 +23,9 @@ const getRecordLength = (featureCount: number): number => getRowOffset(featureCo
 /** Returns a function that evaluates the regression on a feature vector. */
 export const loadRegression = (
   store: ModelStore,
-  { key, featureCount }: Regression,
+  { key, featureCount, priorCoefficients }: Regression,
 ): ((features: readonly number[]) => number) => {
-  const values = store.getValues(key, getRecordLength(featureCount))
+  const values = store.getValues(key, getRecordLength(featureCount)) ?? priorCoefficients
   return (features) => {
     if (!values) return 0
     let total = 0
@@ -50,11 +52,12 @@ const addSample = (values: number[], featureCount: number, sample: Sample): void
 /** One Gauss-Seidel iteration. The equations change slowly, so one for each batch is enough. */
 const updateCoefficients = (
   values: number[],
-  { featureCount, regularisation }: Regression,
+  { featureCount, priorCoefficients, regularisation }: Regression,
 ): void => {
   for (let row = 0; row < featureCount; row++) {
     const offset = getRowOffset(featureCount, row)
-    let remainder = values[offset + featureCount] ?? 0
+    const prior = priorCoefficients?.[row] ?? 0
+    let remainder = (values[offset + featureCount] ?? 0) + regularisation * prior
     for (let column = 0; column < featureCount; column++) {
       if (column !== row) remainder -= (values[offset + column] ?? 0) * (values[column] ?? 0)
     }

@@ -26,7 +26,7 @@ const defineBiasRegression = (kind: Segment["kind"]): Regression => ({
 const SCHEDULE_BIAS = { stop: defineBiasRegression("stop"), road: defineBiasRegression("road") }
 
 /** A longer time is an outlier, such as a breakdown or a driver's break. */
-export const getOutlierThreshold = (expectedSeconds: number): number => 2 * expectedSeconds + 90
+export const getOutlierThreshold = (expectedSeconds: number): number => 2 * expectedSeconds + 60
 
 /** The period's mean, shrunk towards the overall mean, which is shrunk towards the schedule. */
 export const estimateTravelSeconds = (

@@ -19,7 +19,7 @@ import {
 type Tolerance = { earlySeconds: number; lateSeconds: number }
 const REPORTED_TRIP_TOLERANCE: Tolerance = { earlySeconds: 3 * 3600, lateSeconds: 2 * 3600 }
 export const EN_ROUTE_TOLERANCE: Tolerance = { earlySeconds: 10 * 60, lateSeconds: 25 * 60 }
-const LAYOVER_TOLERANCE: Tolerance = { earlySeconds: 60 * 60, lateSeconds: 10 * 60 }
+const LAYOVER_TOLERANCE: Tolerance = { earlySeconds: 60 * 60, lateSeconds: 20 * 60 }
 /** A bus that has just reached the terminus may be very late for its next trip. */
 const TURNAROUND_TOLERANCE: Tolerance = { earlySeconds: 60 * 60, lateSeconds: 40 * 60 }
 /** An assignment expires this long after the vehicle's last report on the trip. */
