@@ -14,13 +14,21 @@ export type Authenticate = (deps: Deps, accessToken: string) => Promise<Caller>
 const sizeText = (bytes: number): string =>
   bytes >= KILOBYTE ** 2 ? `${Math.floor(bytes / KILOBYTE ** 2)} MB` : `${bytes / KILOBYTE} kB`
 
-const limitBody = (maxSize: number): MiddlewareHandler =>
-  bodyLimit({
+const limitBody = (maxSize: number): MiddlewareHandler<HttpEnv> => {
+  const enforceLimit = bodyLimit({
     maxSize,
     onError: () => {
       throw new AppError("too_large", { limit: sizeText(maxSize) })
     },
   })
+  // `bodyLimit` wraps every body in a web stream, which is slow. Node's parser never delivers more
+  // than Content-Length bytes, so a declared length within `maxSize` needs no further check.
+  return (c, next) => {
+    const contentLength = c.env.incoming.headers["content-length"]
+    const isWithinLimit = contentLength !== undefined && Number(contentLength) <= maxSize
+    return isWithinLimit ? next() : enforceLimit(c, next)
+  }
+}
 
 const toResponse = (spec: Endpoint, c: HttpContext, result: unknown): Response => {
   if (result instanceof Response) return result
