@@ -2,6 +2,7 @@ import { after, MINUTE, SECOND } from "@meydan/contracts"
 import { eq, sql } from "drizzle-orm"
 import { jwtVerify, SignJWT } from "jose"
 import { LRUCache } from "lru-cache"
+import { createBatchLoader } from "../../core/batch-loader.ts"
 import { type Deps, perServer } from "../../core/deps.ts"
 import { AppError } from "../../core/errors.ts"
 import { keyedHash } from "../../core/secrets.ts"
@@ -12,16 +13,25 @@ const LIFETIME = 15 * MINUTE
 
 type Claims = { sub: string; exp: number }
 
+/** Concurrent requests share one query, which saves a database round trip for most of them. */
+const createCallerLoader = ({ db }: Deps): ((sessionId: string) => Promise<Caller | undefined>) => {
+  const statement = db
+    .select({ id: users.id, role: users.role, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(sql`${sessions.id} = any(${sql.placeholder("sessionIds")})`)
+    .prepare("find_callers")
+  return createBatchLoader(async (sessionIds) => {
+    const callers = await statement.execute({ sessionIds })
+    return new Map(callers.map((caller) => [caller.sessionId, caller]))
+  })
+}
+
 const tools = perServer((deps) => ({
   key: Buffer.from(keyedHash(deps, "access-token", "key"), "base64url"),
   /** Checking a signature costs more than the rest of a simple call, so it is done once. */
   verified: new LRUCache<string, Claims>({ max: 50_000 }),
-  findCaller: deps.db
-    .select({ id: users.id, role: users.role, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder("sessionId")))
-    .prepare("find_caller"),
+  findCaller: createCallerLoader(deps),
 }))
 
 export const issueAccessToken = (deps: Deps, sessionId: string): Promise<string> =>
@@ -48,7 +58,7 @@ export const authenticate = async (deps: Deps, token: string): Promise<Caller> =
   const { verified, findCaller } = tools(deps)
   const claims = verified.get(token) ?? (await verify(deps, token))
   if (claims.exp * SECOND <= deps.clock.now().getTime()) throw new AppError("unauthenticated")
-  const [caller] = await findCaller.execute({ sessionId: claims.sub })
+  const caller = await findCaller(claims.sub)
   if (!caller) throw new AppError("unauthenticated")
   return caller
 }
