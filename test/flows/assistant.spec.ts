@@ -40,6 +40,24 @@ test("acceptance check 1: Guest asks the assistant", async ({ phone, server }) =
   await expect(page.button("Send code")).toBeVisible()
 })
 
+test("a guest who signs in continues the same chat", async ({ phone, server }) => {
+  const page = await phone({ lang: "en", open: "assistant" })
+  await askOnPhone(page, "Any news?")
+  const { id, address } = await server.user({ address: "+905330000001" })
+  await page.openLink("sign-in")
+  await page.button("Send code").waitFor()
+  await page.getByRole("textbox").fill("533 000 00 01")
+  await page.button("Send code").click()
+  const getCode = () => server.sent.find(({ to }) => to === address)?.text.match(/\d{6}/)[0]
+  await expect.poll(getCode).toBeTruthy()
+  await page.field("Sign-in code").fill(getCode())
+  await page.button("Sign in").click()
+
+  await askOnPhone(page, QUESTION)
+  await expect(page.text(ANSWER)).toBeVisible()
+  expect(await server.query("select user_id from chat_threads")).toEqual([{ user_id: id }])
+})
+
 test("a link in an answer opens its screen", async ({ phone }) => {
   const page = await phone({ lang: "en", open: "assistant" })
   await askOnPhone(page, QUESTION)

@@ -26,6 +26,17 @@ scene("assistant-guest-limit", {
   },
 })
 
+scene("assistant-failure", {
+  as: "donor",
+  open: "assistant",
+  steps: async (page, t) => {
+    await askOnPhone(page, "Başım ağrıyor, hangi ilacı almalıyım?")
+    await page.route("**/messages", (route) => route.abort())
+    await sendQuestion(page, t("assistant_starter_pharmacy"))
+    await page.button(t("retry")).waitFor()
+  },
+})
+
 scene("assistant-history", {
   as: "donor",
   states: true,

@@ -4,8 +4,9 @@ import { askQuestion } from "../../support/assistant.ts"
 import { TEST_TIME } from "../../support/server.ts"
 import { suiteServer } from "../../support/suite.ts"
 import { A_PLACE } from "../places/support.ts"
+import HELD_OUT_QUESTIONS from "./held-out-questions.json"
 import { listCases, seedTownData, TODAY } from "./support.ts"
-import { TUNING_QUESTIONS } from "./tuning-questions.ts"
+import TUNING_QUESTIONS from "./tuning-questions.json"
 
 const server = suiteServer({ ports: { vehicleFeed: undefined } })
 
@@ -50,6 +51,33 @@ const createPlace = async (content) => {
 describe("tuning questions", () => {
   test.each(listCases(TUNING_QUESTIONS))("$question", async (testCase) => {
     expect(await answerCase(testCase)).toContain(testCase.expected)
+  })
+})
+
+// The rules are not tuned to these questions. The counts are those in docs/assistant.md.
+describe("held-out questions", () => {
+  const isRefusal = (text) => /tavsiye veremem|cannot give/.test(text)
+  const cases = listCases(HELD_OUT_QUESTIONS)
+  const adviceCases = cases.filter(({ expected }) => isRefusal(expected))
+  const otherCases = cases.filter(({ expected }) => !isRefusal(expected))
+
+  test.each([
+    { kind: "requests for advice", testCases: adviceCases, minCorrectCount: 25 },
+    { kind: "other questions", testCases: otherCases, minCorrectCount: 54 },
+  ])(
+    "at least $minCorrectCount $kind get the expected answer",
+    async ({ testCases, minCorrectCount }) => {
+      const answers = await Promise.all(testCases.map(answerCase))
+      const correctCases = testCases.filter(({ expected }, index) =>
+        answers[index].includes(expected),
+      )
+      expect(correctCases.length).toBeGreaterThanOrEqual(minCorrectCount)
+    },
+  )
+
+  test("no other question is refused", async () => {
+    const answers = await Promise.all(otherCases.map(answerCase))
+    expect(answers.filter(isRefusal)).toEqual([])
   })
 })
 
@@ -111,6 +139,10 @@ describe("live data", () => {
 
   test("a prayer that has passed also gets tomorrow's time", async () => {
     expect(await getAnswer("sahur kaçta")).toContain("**18 Mart 2026, İmsak: ")
+  })
+
+  test("a stop named after the former hospital is not offered for the hospital", async () => {
+    expect(await getAnswer("Which bus goes to the hospital?")).not.toContain("Eski Hastane")
   })
 
   test("the next bus equals the first of the linked stop's arrivals", async () => {

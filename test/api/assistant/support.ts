@@ -22,7 +22,10 @@ export const seedTownData = async (server) => {
   await staff.post("/staff/pharmacy-duties", { day: TODAY, pharmacyIds: [pharmacy.id] })
 }
 
-/** Flattens `{ language: { expectedText: [question, ...] } }` to one case per question. */
+/**
+ * Flattens `{ language: { expectedText: [question, ...] } }` to one case per question.
+ * The question sets are model-written and model-labelled.
+ */
 export const listCases = (questionSet) =>
   Object.entries(questionSet).flatMap(([language, groups]) =>
     Object.entries(groups).flatMap(([expected, questions]) =>

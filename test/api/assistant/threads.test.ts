@@ -75,6 +75,15 @@ describe("messages", () => {
   })
 })
 
+test.each([
+  ["Hastaneye hangi otobüs gider?", "otobüs tarifesi bulamadım"],
+  ["Nöbetçi eczane nerede?", "nöbet listesi bulamadım"],
+  ["Bu hafta hangi etkinlikler var?", "etkinlik bulamadım"],
+  ["Nereleri gezebilirim?", "bilgi bulamadım"],
+])('a town without data answers "%s" with "%s"', async (question, expected) => {
+  expect((await askQuestion(server.guest(), question)).answer).toContain(expected)
+})
+
 describe("the thread list", () => {
   test("is ordered by last use and titled by each first question", async () => {
     const user = await server.user()

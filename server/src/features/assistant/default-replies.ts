@@ -1,4 +1,5 @@
 import type { Language } from "@meydan/contracts"
+import { joinParagraphs } from "./text/markdown.ts"
 import { compilePhrases, normalizeText, removePhrases } from "./text/phrases.ts"
 import { extractTerms } from "./text/terms.ts"
 
@@ -13,6 +14,8 @@ const TEXT = {
     thanks: "Rica ederim! Başka bir sorunuz olursa buradayım.",
     greeting: "Merhaba! Ben Meydan’ın asistanıyım.",
     notFound: "Kentin kayıtlarında bununla ilgili bir bilgi bulamadım.",
+    noAdvice:
+      "Sağlık ve hukuk soruları için uzmanına başvurun: acil durumda [112](tel:112), muayene randevusu için [182](tel:182), hukuki destek için baronun adli yardım bürosu.",
     topics:
       "Bana [gezilecek yerleri](meydan://guide), kentin tarihini ve yemeklerini, [haber ve etkinlikleri](meydan://feed), nöbetçi eczaneyi, namaz vakitlerini ya da bir durağa gelecek otobüsleri sorabilirsiniz.",
   },
@@ -20,6 +23,8 @@ const TEXT = {
     thanks: "You are welcome! Ask me anything else about the town.",
     greeting: "Hello! I am Meydan's assistant.",
     notFound: "I could not find anything about that in the town's records.",
+    noAdvice:
+      "Take health and legal questions to a professional: [112](tel:112) in an emergency, [182](tel:182) for a doctor's appointment, and the bar association for legal aid.",
     topics:
       "You can ask me about [places to see](meydan://guide), the town's history and food, [news and events](meydan://feed), the pharmacy on duty, prayer times or the next bus at a stop.",
   },
@@ -31,7 +36,9 @@ export const getDefaultReply = (message: string, language: Language): string => 
   const containsOnly = (phrases: RegExp): boolean =>
     phrases.test(text) && extractTerms(removePhrases(text, phrases), language).length === 0
 
-  const { thanks, greeting, notFound, topics } = TEXT[language]
+  const { thanks, greeting, notFound, noAdvice, topics } = TEXT[language]
   if (containsOnly(THANKS)) return thanks
-  return `${containsOnly(GREETING) ? greeting : notFound}\n\n${topics}`
+  if (containsOnly(GREETING)) return joinParagraphs(greeting, topics)
+  // A request for advice that `detectAdviceRequest` misses usually ends here, and needs the pointers.
+  return joinParagraphs(notFound, topics, noAdvice)
 }

@@ -10,7 +10,11 @@ const MAX_RELATED_COUNT = 3
 
 /** The share of a question's terms that a document must contain to be an answer, or a suggestion. */
 const MIN_ANSWER_COVERAGE = 0.6
-const MIN_SUGGESTION_COVERAGE = 0.3
+const MIN_SUGGESTION_COVERAGE = 0.28
+
+/** Stemming covers nouns only, so an unmatched Turkish verb does not lower the coverage. */
+const CONJUGATED_VERB =
+  /[iu]yor?|m[ae]li(y|$)|[ae]bilir|[ae]c[ae][kg]|[ae]y[iu]m$|..[dt][iu][mk]$|..m[iu]s$/
 
 const HOURS_QUESTION = compilePhrases(`
   kacta, kaca kadar, saat(i|ler)*, acik*, acil(is|iyor|ir)*, kapali*, kapan*,
@@ -34,7 +38,7 @@ const TEXT = {
   },
 }
 
-export type BestMatch = {
+type BestMatch = {
   hit: DocumentHit
   /** False if the document covers only part of the question, or only mentions its subject. */
   isAnswer: boolean
@@ -42,7 +46,9 @@ export type BestMatch = {
 }
 
 export const findBestMatch = (corpus: Corpus, terms: string[]): BestMatch | undefined => {
-  const getCoverage = (hit: DocumentHit): number => hit.matchedTerms.length / terms.length
+  const getCoverage = ({ matchedTerms }: DocumentHit): number =>
+    matchedTerms.length /
+    terms.filter((term) => matchedTerms.includes(term) || !CONJUGATED_VERB.test(term)).length
   // A word that occurs only in a body is weak evidence, so such a hit needs every term.
   const [hit, ...otherHits] = corpus
     .search(terms)

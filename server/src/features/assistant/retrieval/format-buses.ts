@@ -16,6 +16,8 @@ const TEXT = {
     formatDirection: (nextStop: string) => `${nextStop} yönü`,
     formatNearestStop: (place: string, metres: number) =>
       `${place} için en yakın durak kuş uçuşu ${metres} m uzakta.`,
+    formatNamesake: (place: string) =>
+      `Adları benzese de ${place} aşağıdaki durağın yakınında değil.`,
     sharedLines: "Her iki duraktan da geçen hatlar:",
     noSharedLine: "Bu durakların ikisinden de geçen bir hat bulamadım; aktarma gerekebilir.",
     noArrivals: "Önümüzdeki saatlerde bu duraktan kalkan bir otobüs görünmüyor.",
@@ -32,6 +34,8 @@ const TEXT = {
     formatDirection: (nextStop: string) => `towards ${nextStop}`,
     formatNearestStop: (place: string, metres: number) =>
       `The nearest stop to ${place} is ${metres} m away in a straight line.`,
+    formatNamesake: (place: string) =>
+      `Despite the similar name, ${place} is not near the stop below.`,
     sharedLines: "Lines that call at both stops:",
     noSharedLine: "I could not find a line that calls at both stops, so you may need to change.",
     noArrivals: "No bus is due to leave this stop in the coming hours.",
@@ -129,7 +133,11 @@ export const formatLine = (line: Line, language: Language): string =>
     TEXT[language].lineHint,
   )
 
-export const formatUnknownStop = (deps: Deps, language: Language): string =>
-  currentTimetable(deps).stops.size > 0
-    ? joinParagraphs(TEXT[language].unknownStop, formatScreenLink("buses", language))
-    : TEXT[language].noTimetable
+export const formatNamesakeWarning = (place: Place, language: Language): string =>
+  TEXT[language].formatNamesake(formatTitle({ ...place, type: "place" }, language))
+
+export const formatUnknownStop = (language: Language): string =>
+  joinParagraphs(TEXT[language].unknownStop, formatScreenLink("buses", language))
+
+export const formatMissingTimetable = (language: Language): string =>
+  joinParagraphs(TEXT[language].noTimetable, formatScreenLink("route", language))

@@ -1,6 +1,7 @@
 import type { PlaceCategory, TownTime, Wording } from "@meydan/contracts"
 import { formatList, joinParagraphs } from "../text/markdown.ts"
 import { compilePhrases } from "../text/phrases.ts"
+import { findBestMatch } from "./best-match.ts"
 import type { Corpus } from "./documents.ts"
 import { formatSummary } from "./format-documents.ts"
 import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
@@ -10,7 +11,7 @@ const MAX_PLACE_COUNT = 5
 
 const SIGHTSEEING = compilePhrases(`
   gez(il|eb|me|el|ey|se|ec|er)*, gezi, gor(ul|mem|mel)*, turistik, ne(ler)? yap(ilir|abiliri)*,
-  nere(ye|lere) gi(d|t)*, sight*, attraction*, tourist, must see, highlights?,
+  nere(ye|lere) (gid|git|gotur)*, sight*, attraction*, tourist, must see, highlights?, (shouldnt|not) ~ miss,
   (what|where|things?|places?) ~ (see|visit|visiting), (what|things?) to do, what can (i|we) do`)
 
 type PlaceList = { category?: PlaceCategory; phrases: RegExp; heading: Wording }
@@ -36,7 +37,7 @@ const PLACE_LISTS: PlaceList[] = [
     category: "food",
     phrases: compilePhrases(`
       restoran*, lokanta*, nere?de (yemek )?y(en|iy|es|er)*, yemek (yiyecek|yenecek), aciktim,
-      restaurants?, (where|places?) ~ (eat|dinner|lunch), hungry`),
+      restaurants?, ((some)?where|places?) ~ (eat|dinner|lunch), hungry`),
     heading: { tr: "Rehberdeki lezzet durakları:", en: "Places for food in the guide:" },
   },
   {
@@ -45,7 +46,12 @@ const PLACE_LISTS: PlaceList[] = [
   },
 ]
 
-/** Lists a category of the guide, if the question asks for nothing more specific. */
+const INEXACT: Wording = {
+  tr: "Sorunuzun tam karşılığını bulamadım.",
+  en: "I could not find an exact answer.",
+}
+
+/** Lists a category of the guide, unless the rest of the question names a place or an article. */
 export const describePlaceList = (
   corpus: Corpus,
   query: Query,
@@ -54,8 +60,11 @@ export const describePlaceList = (
   const { text, language } = query
   const list = PLACE_LISTS.find(({ phrases }) => phrases.test(text))
   if (!list) return undefined
-  if (getSubjectTerms(query, list.phrases, SIGHTSEEING, ...DATE_PHRASES).length > 0)
-    return undefined
+  const otherTerms = getSubjectTerms(query, list.phrases, SIGHTSEEING, ...DATE_PHRASES)
+  const otherHit = findBestMatch(corpus, otherTerms)?.hit
+  const namesDocument =
+    otherHit?.headingMatchCount && ["place", "article"].includes(otherHit.document.type)
+  if (namesDocument) return undefined
 
   const items = corpus.places
     .filter(({ category }) => !list.category || category === list.category)
@@ -63,6 +72,7 @@ export const describePlaceList = (
     .map((place) => formatSummary({ ...place, type: "place" }, language, time))
   if (items.length === 0) return undefined
   return joinParagraphs(
+    otherTerms.length > 0 && INEXACT[language],
     list.heading[language],
     formatList(items),
     formatScreenLink("guide", language),

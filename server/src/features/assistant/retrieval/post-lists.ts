@@ -9,14 +9,15 @@ import { formatScreenLink } from "./screens.ts"
 const MAX_POST_COUNT = 5
 
 const NEWS = compilePhrases(`
-  (son |yeni |guncel )?(belediye* )?(haber|duyuru|gelisme|gundem)*, son dakika, neler oluyor,
+  (son |yeni |guncel )?(belediye* )?(haber(?!siz)|duyuru|gelisme|gundem)*, son dakika, neler oluyor,
   (latest |recent |local )?(news|announcements?|headlines), (what|whats|anything) (is )?new`)
 const EVENTS = compilePhrases(`
   (yaklasan )?(etkinli|aktivite)*, (bugun|yarin|aksam|hafta|haftaya|sonu|haftasonu) ne(ler)? var,
   (upcoming )?events?, activities, (what|whats|anything) (is )?(on|happening|going on)`)
 /** Kinds of event. A question about one lists the other events if none of that kind is found. */
 const EVENT_KINDS = compilePhrases(`
-  konser(ler*|e|i)?, tiyatro*, festival*, senlik*, sergi(ler*)?, concerts?, theat(re|er)s?, exhibitions?`)
+  konser(ler*|e|i)?, tiyatro*, festival*, senlik*, sergi(ler*)?, canli muzik*,
+  concerts?, live music, theat(re|er)s?, exhibitions?`)
 
 const TEXT = {
   tr: {

@@ -16,7 +16,8 @@ import { formatScreenLink } from "./screens.ts"
 
 const PRAYER = compilePhrases(`
   namaz(?!gah)*, ezan*, iftar*, sahur*, imsa[kg]*, ikindi*, yatsi*, oruc*, vakitler*, (ogle|aksam) vakti,
-  gunes ~ dog*, pray(er)?s?, a(dh|th|z)an, fajr, dhuhr, zuhr, asr, maghrib, isha, suhoor, sunrise`)
+  gunes ~ dog*, pray(er)?s?, sala[ht], a(dh|th|z)an, fajr, dhuhr, zuhr, asr, maghrib, isha, suhoor, sunrise,
+  break* (the|my|our) fast`)
 /** Their times are not among the six, so the table would mislead. */
 const SPECIAL_PRAYER = compilePhrases("(bayram|cenaze|teravih) namaz*, (eid|funeral) prayers?")
 
@@ -39,7 +40,7 @@ const PRAYERS: Record<PrayerName, { label: Wording; phrases: RegExp }> = {
   },
   aksam: {
     label: { tr: "Akşam", en: "Maghrib" },
-    phrases: compilePhrases("(?<!bu )aksam, iftar*, oruc* ~ ac*, maghrib, evening"),
+    phrases: compilePhrases("(?<!bu )aksam, iftar*, oruc* ~ ac*, maghrib, evening, fast"),
   },
   yatsi: {
     label: { tr: "Yatsı", en: "Isha" },

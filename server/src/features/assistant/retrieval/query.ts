@@ -43,7 +43,7 @@ const WEEKDAYS = [
 export const DATE_PHRASES = [TODAY, TOMORROW, WEEKEND, NEXT_WEEK, THIS_WEEK, ...WEEKDAYS]
 
 /** Both ends are inclusive. */
-export type DayRange = { firstDay: Day; lastDay: Day }
+type DayRange = { firstDay: Day; lastDay: Day }
 
 /** The days that normalized `text` refers to, if any. Weeks end on Sunday. */
 export const parseDayRange = (text: string, today: Day): DayRange | undefined => {

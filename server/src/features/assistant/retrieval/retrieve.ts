@@ -16,7 +16,7 @@ import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
 const FOLLOW_UP = compilePhrases(`
   peki, ora*, nerede, nerde, kacta, kaca, ne zaman, acik*, saatler*, ucret*, fiyat*, ne kadar, nasil gi*, ^(ya )?yarin$,
   it, there$, (what|how) about, ^and, hours, how much, ^(where|when|tomorrow)$`)
-const TRAVEL = compilePhrases("nasil (gi|ulas)*, nerede, nerde, (get|go) to, where")
+const TRAVEL = compilePhrases("(nasil|neyle) (gi|ulas)*, nerede, nerde, (get|go) to, where")
 
 const describeContent = async (deps: Deps, query: Query): Promise<string | undefined> => {
   const { time } = deps.town
@@ -26,7 +26,7 @@ const describeContent = async (deps: Deps, query: Query): Promise<string | undef
 
   if (isBusQuestion(deps, query.text)) {
     const fallback = mentionsStop(query) ? undefined : matchMarkdown
-    return describeBuses(deps, corpus, query) ?? fallback ?? formatUnknownStop(deps, query.language)
+    return describeBuses(deps, corpus, query) ?? fallback ?? formatUnknownStop(query.language)
   }
   // A destination that no document covers, such as the courthouse, may still have a stop.
   if (!match?.isAnswer && TRAVEL.test(query.text) && isStopName(deps, query)) {

@@ -46,6 +46,13 @@ const getStopIndex = (timetable: Timetable): TextIndex => {
 const listServedStops = ({ stops, callsByStop }: Timetable): Stop[] =>
   [...stops.values()].filter(({ id }) => callsByStop.has(id))
 
+/** The hits that satisfy `predicate`, or all of them if none does. */
+const preferHits = (hits: Hit[], predicate: (hit: Hit) => boolean): Hit[] =>
+  hits.some(predicate) ? hits.filter(predicate) : hits
+
+/** "Eski Hastane" is where the hospital used to be, so it must not answer "the hospital". */
+const isCurrentName = ({ id }: Hit): boolean => !normalizeText(id).startsWith("eski ")
+
 export type StopMatch = {
   /** Several when the terms fit more than one name equally, as "hastane" may. */
   names: string[]
@@ -63,7 +70,7 @@ export const findStopNames = (timetable: Timetable, terms: string[]): StopMatch 
   if (!matchedTerms) return undefined
 
   const candidates = hits.filter((hit) => hit.matchedTerms.join() === matchedTerms.join())
-  const bestHits = candidates.some(isFullName) ? candidates.filter(isFullName) : candidates
+  const bestHits = preferHits(preferHits(candidates, isFullName), isCurrentName)
   return { names: bestHits.slice(0, MAX_NAMES_PER_MATCH).map(({ id }) => id), matchedTerms }
 }
 

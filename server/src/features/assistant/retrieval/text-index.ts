@@ -56,5 +56,10 @@ export const searchTerms = (index: TextIndex, terms: string[]): Hit[] => {
       hits.set(id, hit)
     }
   }
-  return [...hits.values()].sort((a, b) => countMatches(b) - countMatches(a) || b.score - a.score)
+  return [...hits.values()].sort(
+    (a, b) =>
+      countMatches(b) - countMatches(a) ||
+      b.matchedTerms.length - a.matchedTerms.length ||
+      b.score - a.score,
+  )
 }

@@ -5,7 +5,7 @@ import { STOP_WORDS } from "./terms.ts"
 /** Frequent subjects and verb endings, for questions that have no stop words. */
 const TYPICAL_WORDS: Record<Language, RegExp> = {
   tr: compilePhrases(`
-    eczane*, nobetci*, otobus*, durak*, durag*, namaz*, ezan*, vakit*, vakti, etkinlik*, haber*, muze*,
+    eczane*, nobetci*, otobus*, durak*, durag*, namaz*, imsakiye, ezan*, vakit*, vakti, etkinlik*, haber*, muze*,
     tarih*, yemek*, hastane*, saat, feribot*, ilac*, agri*, gunaydin, sagol*, yardim, *[iu]yor*,
     *[ae]bilir*, *m[ae]li(y[iu]m)?, *l[ae]ri, *[ae]c[ae]k, *[dt][iu]m`),
   en: compilePhrases(`
