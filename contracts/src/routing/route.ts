@@ -62,9 +62,11 @@ const stopStepSchema = baseStepSchema.extend({
 const routeStepSchema = z.discriminatedUnion("kind", [
   baseStepSchema.extend({
     kind: z.literal("walk"),
-    /** `null` on the first step of a walk. */
+    /** `null` on the first step of a walk, and on an estimate. */
     turn: turnSchema.nullable(),
     streetName: z.string().nullable(),
+    /** Whether the step is a straight line, for lack of streets. */
+    estimated: z.boolean(),
   }),
   baseStepSchema.extend({ kind: z.literal("ferry") }),
   /** Covers the whole ride. */
@@ -85,7 +87,7 @@ const itinerarySchema = z.object({
   /** An encoded polyline with five decimals. */
   polyline: z.string(),
   steps: z.array(routeStepSchema),
-  /** Whether any walk is a straight-line estimate, for lack of streets. */
+  /** Whether any step is a straight-line estimate. */
   estimated: z.boolean(),
   /** The credit for the street data, which must be shown with the route. */
   attribution: z.string().nullable(),

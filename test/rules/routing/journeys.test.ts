@@ -34,8 +34,10 @@ const buildPattern = ({ calls, trips }) => {
 /** Walks are `[stop, seconds]`, and transfers `[fromStop, toStop, seconds]`. */
 const buildQuery = ({ patterns, access, egress, transfers = [], deadline = 10_000 }) => {
   const toWalk = ([stop, seconds]) => ({ stop: STOPS[stop], seconds })
-  const getTransfers = (fromStop) =>
-    transfers.filter(([from]) => from === fromStop).map(([, ...walk]) => toWalk(walk))
+  const getTransfers = (fromStop) => [
+    toWalk([fromStop, 0]),
+    ...transfers.filter(([from]) => from === fromStop).map(([, ...walk]) => toWalk(walk)),
+  ]
   return {
     timetable: assemble({ patterns: patterns.map(buildPattern), services: [] }),
     serviceDays: SERVICE_DAYS,
@@ -157,11 +159,6 @@ describe("on random timetables", { timeout: 60_000 }, () => {
       ),
     )
 
-  const listTransfers = (query, fromStop) => [
-    { stop: fromStop, seconds: 0 },
-    ...query.transfers.get(fromStop),
-  ]
-
   /** Tries every sequence of rides, and keeps the earliest arrival for each number of them. */
   const searchByBruteForce = (query) => {
     const rides = listRides(query)
@@ -176,7 +173,7 @@ describe("on random timetables", { timeout: 60_000 }, () => {
         const egressSeconds = query.egressWalks.find((walk) => walk.stop === to)?.seconds
         const arrivalTime = alightTime + (egressSeconds ?? Infinity)
         earliestByRideCount[rideCount] = Math.min(earliestByRideCount[rideCount], arrivalTime)
-        for (const walk of listTransfers(query, to)) {
+        for (const walk of query.transfers.get(to)) {
           visitStop(walk.stop, alightTime + walk.seconds + TRANSFER_BUFFER_SECONDS, rideCount + 1)
         }
       }
@@ -230,7 +227,7 @@ describe("on random timetables", { timeout: 60_000 }, () => {
           for (const { from, to, boardTime, alightTime } of rides) {
             expect(time + getWalkSeconds(nextWalks, from)).toBeLessThanOrEqual(boardTime)
             time = alightTime + TRANSFER_BUFFER_SECONDS
-            nextWalks = listTransfers(query, to)
+            nextWalks = query.transfers.get(to)
           }
           const { to, alightTime } = rides.at(-1)
           expect(alightTime + getWalkSeconds(query.egressWalks, to)).toBe(journey.arrivalTime)

@@ -105,13 +105,32 @@ describe("paths", () => {
     })
   })
 
-  test("a point far from every street gets a straight-line estimate", async () => {
-    const streets = await buildStreets([createWay("A", "0,0 200,0")])
-    expect(findWalk(streets, [0, 0], [0, 1000])).toMatchObject({
-      estimated: true,
-      steps: [{ instruction: "Walk north (straight-line estimate)", distanceMetres: 1300 }],
+  test("only the part beyond the last street is a straight-line estimate", async () => {
+    const streets = await buildStreets([createWay("A", "0,0 2000,0")])
+    expect(findWalk(streets, [0, 0], [2000, 600])).toMatchObject({
+      steps: [
+        { instruction: "Walk east along A", distanceMetres: 2000, estimated: false },
+        {
+          instruction: "Walk north (straight-line estimate)",
+          distanceMetres: 600,
+          estimated: true,
+        },
+      ],
     })
   })
+
+  test.each([
+    ["far from every street", [0, 4000], [0, 5000]],
+    ["nearer to each other than to the streets", [0, 1000], [0, 2000]],
+  ])(
+    "a walk between points %s is a straight line with a detour factor",
+    async (_title, from, to) => {
+      const streets = await buildStreets([createWay("A", "0,0 200,0")])
+      expect(findWalk(streets, from, to)).toMatchObject({
+        steps: [{ instruction: "Walk north (straight-line estimate)", distanceMetres: 1300 }],
+      })
+    },
+  )
 
   test("a search leaves the graph unchanged", async () => {
     const streets = await buildStreets([createWay("A", "0,0 1000,0")])

@@ -22,14 +22,22 @@ export const sliceShape = (
   ]
 }
 
-/** Returns the items whose bounding box comes within `radiusMetres` of `centre` on each axis. */
-export type SpatialSearch<Item> = (centre: Point, radiusMetres: number) => Item[]
+/** Both searches go by bounding boxes, so they return candidates that the caller must measure. */
+export type SpatialIndex<Item> = {
+  findWithin: (centre: Point, radiusMetres: number) => Item[]
+  findNearest: (centre: Point, count: number) => Item[]
+}
 
-export const buildSpatialSearch = async <Item>(
+export const EMPTY_SPATIAL_INDEX: SpatialIndex<never> = {
+  findWithin: () => [],
+  findNearest: () => [],
+}
+
+export const buildSpatialIndex = async <Item>(
   items: readonly Item[],
   getPoints: (item: Item) => readonly Point[],
-): Promise<SpatialSearch<Item>> => {
-  if (items.length === 0) return () => []
+): Promise<SpatialIndex<Item>> => {
+  if (items.length === 0) return EMPTY_SPATIAL_INDEX
   const tree = new Flatbush(items.length)
   await eachInSlices(items, (item) => {
     const lats = getPoints(item).map(({ lat }) => lat)
@@ -38,12 +46,17 @@ export const buildSpatialSearch = async <Item>(
   })
   tree.finish()
 
-  return ({ lat, lng }, radiusMetres) => {
-    const latRadius = radiusMetres / METRES_PER_DEGREE
-    const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180)
-    return tree
-      .search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius)
-      .map((index) => items[index])
-      .filter((item) => item !== undefined)
+  const toItems = (indexes: number[]): Item[] =>
+    indexes.map((index) => items[index]).filter((item) => item !== undefined)
+
+  return {
+    findWithin: ({ lat, lng }, radiusMetres) => {
+      const latRadius = radiusMetres / METRES_PER_DEGREE
+      const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180)
+      return toItems(
+        tree.search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius),
+      )
+    },
+    findNearest: ({ lat, lng }, count) => toItems(tree.neighbors(lng, lat, count)),
   }
 }

@@ -19,7 +19,7 @@ export type RouteRequest = {
 }
 
 /** One walk or one ride. */
-export type Leg = Pick<Itinerary, "steps" | "estimated" | "attribution"> & { points: Point[] }
+export type Leg = Pick<Itinerary, "steps" | "attribution"> & { points: Point[] }
 
 type ItineraryParts = { mode: TravelMode; legs: Leg[]; departureTime: number; arrivalTime: number }
 
@@ -45,7 +45,7 @@ export const buildItinerary = (
     distanceMetres: steps.reduce((sum, { distanceMetres }) => sum + distanceMetres, 0),
     polyline: encodePolyline(legs.flatMap(({ points }) => points)),
     steps: [...steps, arrivalStep],
-    estimated: legs.some(({ estimated }) => estimated),
+    estimated: steps.some((step) => step.kind === "walk" && step.estimated),
     attribution: legs.find(({ attribution }) => attribution)?.attribution ?? null,
   }
 }

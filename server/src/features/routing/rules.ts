@@ -2,9 +2,12 @@
 export const TOWN_RADIUS_METRES = 30_000
 
 /** A walk that starts or ends farther than this from every street is a straight-line estimate. */
-export const MAX_SNAP_METRES = 400
+export const MAX_SNAP_METRES = 3000
 
-/** The assumed ratio of street distance to straight-line distance, for estimates. */
+/** A longer gap between a point and its nearest street is a step, labelled as an estimate. */
+export const OFF_STREET_METRES = 200
+
+/** The assumed ratio of street distance to straight-line distance, for a walk with no streets. */
 export const DETOUR_FACTOR = 1.3
 
 /** 4.5 km/h. */
@@ -25,8 +28,9 @@ export const MAX_RIDES = 4
 /** A bus journey must arrive within this many hours of the requested time. */
 export const SEARCH_WINDOW_HOURS = 6
 
-/** No bus is offered in place of a walk shorter than this. */
-export const MIN_BUS_JOURNEY_METRES = 300
+/** In place of a short walk, a bus is offered only if it takes under this multiple of the time. */
+export const SHORT_WALK_METRES = 1200
+export const SHORT_WALK_TIME_FACTOR = 2
 
 export const MAX_QUEUED_SEARCHES = 500
 

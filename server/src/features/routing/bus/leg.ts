@@ -21,7 +21,6 @@ export const buildRideLeg = (ride: Ride, language: Language): Leg => {
   const points = [board.stop, ...sliceShape(shape, board.along, alight.along), alight.stop]
   return {
     points,
-    estimated: false,
     attribution: null,
     steps: [
       {

@@ -1,20 +1,19 @@
 import type { BaseDeps } from "../../../core/deps.ts"
 import { eachInSlices } from "../../../core/slices.ts"
 import { currentTimetable, type Stop, type Timetable } from "../../timetable/index.ts"
-import { buildSpatialSearch } from "../geometry.ts"
+import { buildSpatialIndex } from "../geometry.ts"
 import { getWalkingSeconds, MAX_TRANSFER_METRES } from "../rules.ts"
 import type { StreetNetwork } from "../streets/model.ts"
 import { streetStore } from "../streets/store.ts"
 import { measureWalks } from "../walk/distances.ts"
 import { type SnappedPoint, snapPoint } from "../walk/snap.ts"
-import type { StopWalk } from "./search.ts"
+import type { JourneyQuery, StopWalk } from "./search.ts"
 
 /** A timetable joined to the streets. */
 export type TransitNetwork = {
   timetable: Timetable
   streets: StreetNetwork
-  /** For each stop, the walks to the other stops near it. */
-  transfers: ReadonlyMap<Stop, StopWalk[]>
+  transfers: JourneyQuery["transfers"]
   findStopWalks: (origin: SnappedPoint, maxMetres: number) => StopWalk[]
 }
 
@@ -27,20 +26,19 @@ export const buildTransitNetwork = async (
   await eachInSlices(timetable.stops.values(), (stop) => {
     if (timetable.callsByStop.has(stop.id)) snappedStops.push({ stop, ...snapPoint(streets, stop) })
   })
-  const findStopsNear = await buildSpatialSearch(snappedStops, ({ point }) => [point])
+  const stopIndex = await buildSpatialIndex(snappedStops, ({ point }) => [point])
 
   const findStopWalks = (origin: SnappedPoint, maxMetres: number): StopWalk[] =>
-    measureWalks(streets.graph, origin, findStopsNear(origin.point, maxMetres), maxMetres).map(
-      ({ target, metres }) => ({ stop: target.stop, seconds: getWalkingSeconds(metres) }),
-    )
+    measureWalks(
+      streets.graph,
+      origin,
+      stopIndex.findWithin(origin.point, maxMetres),
+      maxMetres,
+    ).map(({ target, metres }) => ({ stop: target.stop, seconds: getWalkingSeconds(metres) }))
 
   const transfers = new Map<Stop, StopWalk[]>()
   await eachInSlices(snappedStops, (origin) => {
-    const walks = findStopWalks(origin, MAX_TRANSFER_METRES)
-    transfers.set(
-      origin.stop,
-      walks.filter(({ stop }) => stop !== origin.stop),
-    )
+    transfers.set(origin.stop, findStopWalks(origin, MAX_TRANSFER_METRES))
   })
   return { timetable, streets, transfers, findStopWalks }
 }

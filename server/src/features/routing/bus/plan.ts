@@ -2,7 +2,13 @@ import { HOUR, type Itinerary, type RoutePlan, SECOND, type TownTime } from "@me
 import { AppError } from "../../../core/errors.ts"
 import { serviceDaysBetween } from "../../timetable/index.ts"
 import { buildItinerary, type Leg, type RouteRequest } from "../itinerary.ts"
-import { MAX_STOP_WALK_METRES, MIN_BUS_JOURNEY_METRES, SEARCH_WINDOW_HOURS } from "../rules.ts"
+import {
+  getWalkingSeconds,
+  MAX_STOP_WALK_METRES,
+  SEARCH_WINDOW_HOURS,
+  SHORT_WALK_METRES,
+  SHORT_WALK_TIME_FACTOR,
+} from "../rules.ts"
 import type { StreetNetwork } from "../streets/model.ts"
 import { isAdjacent, measureWalks } from "../walk/distances.ts"
 import { buildWalkLeg } from "../walk/leg.ts"
@@ -33,19 +39,24 @@ const toItinerary = (
   return buildItinerary(request, { mode: "bus", legs, departureTime, arrivalTime })
 }
 
-/** Throws `too_close_for_bus` when the direct walk is shorter than `MIN_BUS_JOURNEY_METRES`. */
+/** Returns `Infinity` for a walk too long to affect the bus search. */
+const measureDirectWalk = (streets: StreetNetwork, { from, to }: RouteRequest): number =>
+  measureWalks(streets.graph, from, [to], 2 * MAX_STOP_WALK_METRES)[0]?.metres ?? Infinity
+
 export const buildJourneyQuery = (
   { timetable, streets, transfers, findStopWalks }: TransitNetwork,
   townTime: TownTime,
-  { from, to, startTime }: RouteRequest,
+  request: RouteRequest,
 ): JourneyQuery => {
-  const [directWalk] = measureWalks(streets.graph, from, [to], 2 * MAX_STOP_WALK_METRES)
-  if (directWalk && directWalk.metres < MIN_BUS_JOURNEY_METRES) {
-    throw new AppError("too_close_for_bus")
-  }
+  const { from, to, startTime } = request
+  const directMetres = measureDirectWalk(streets, request)
   // The walks to and from the bus must not add up to more than the direct walk.
-  const maxWalkMetres = directWalk ? directWalk.metres / 2 : MAX_STOP_WALK_METRES
-  const deadline = startTime + (SEARCH_WINDOW_HOURS * HOUR) / SECOND
+  const maxWalkMetres = Math.min(MAX_STOP_WALK_METRES, directMetres / 2)
+  const windowSeconds =
+    directMetres <= SHORT_WALK_METRES
+      ? getWalkingSeconds(directMetres) * SHORT_WALK_TIME_FACTOR
+      : (SEARCH_WINDOW_HOURS * HOUR) / SECOND
+  const deadline = startTime + windowSeconds
   return {
     timetable,
     serviceDays: serviceDaysBetween(timetable, townTime, startTime * SECOND, deadline * SECOND),
@@ -57,11 +68,20 @@ export const buildJourneyQuery = (
   }
 }
 
-const explainNoJourney = (query: JourneyQuery, townTime: TownTime): AppError => {
-  const { timetable, accessWalks, egressWalks, startTime } = query
+const explainNoJourney = (
+  { timetable, streets, findStopWalks }: TransitNetwork,
+  townTime: TownTime,
+  request: RouteRequest,
+): AppError => {
+  const { from, to, startTime } = request
   const { lastDay } = timetable
   if (!lastDay || lastDay < townTime.dayOf(startTime * SECOND)) return new AppError("no_timetable")
-  if (accessWalks.length === 0 || egressWalks.length === 0) return new AppError("no_stop_nearby")
+  if (measureDirectWalk(streets, request) <= SHORT_WALK_METRES) {
+    return new AppError("too_close_for_bus")
+  }
+  if ([from, to].some((point) => findStopWalks(point, MAX_STOP_WALK_METRES).length === 0)) {
+    return new AppError("no_stop_nearby")
+  }
   return new AppError("no_bus_route", { hours: SEARCH_WINDOW_HOURS })
 }
 
@@ -70,10 +90,10 @@ export const planBusRoute = (
   townTime: TownTime,
   request: RouteRequest,
 ): RoutePlan => {
-  const query = buildJourneyQuery(network, townTime, request)
-  const [earliest, ...alternatives] = findJourneys(query).map((journey) =>
+  const journeys = findJourneys(buildJourneyQuery(network, townTime, request))
+  const [earliest, ...alternatives] = journeys.map((journey) =>
     toItinerary(network.streets, request, journey),
   )
-  if (!earliest) throw explainNoJourney(query, townTime)
+  if (!earliest) throw explainNoJourney(network, townTime, request)
   return { ...earliest, alternatives }
 }

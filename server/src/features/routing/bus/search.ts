@@ -21,6 +21,7 @@ export type JourneyQuery = {
   accessWalks: StopWalk[]
   /** Walks from a last stop to the destination. */
   egressWalks: StopWalk[]
+  /** For each stop, the walks to the stops near it, including a zero walk to itself. */
   transfers: ReadonlyMap<Stop, StopWalk[]>
   startTime: number
   /** A journey must arrive before this time. */
@@ -43,6 +44,9 @@ export type Journey = { rides: Ride[]; departureTime: number; arrivalTime: numbe
 type Label = { time: number; walkSeconds: number; last?: { ride: Ride; boardedFrom: Label } }
 
 type Labels = Map<Stop, Label>
+
+/** A query with the best labels of all rounds so far. `deadline` drops to each arrival found. */
+type Search = JourneyQuery & { bestArrivals: Labels; bestBoardings: Labels }
 
 /** Earlier is better; of two equally early labels, the one with less walking. */
 const isBetter = (time: number, walkSeconds: number, other: Label | undefined): boolean =>
@@ -80,52 +84,63 @@ const scanTrip = (
   })
 }
 
-/** Returns the best arrival at each stop after one more ride from any of `boardings`. */
-const scanRides = (query: JourneyQuery, boardings: Labels, deadline: number): Labels => {
-  const { timetable, serviceDays } = query
+/** Rides every trip of `pattern` in the time window, since a later one may overtake an earlier. */
+const scanPattern = (
+  search: Search,
+  pattern: Pattern,
+  boardings: Labels,
+): (Label | undefined)[] => {
+  const patternBoardings = pattern.stops.map(({ stop }) => boardings.get(stop))
+  const arrivals = pattern.stops.map(({ stop }) => search.bestArrivals.get(stop))
+  const earliestTime = Math.min(...patternBoardings.map((label) => label?.time ?? Infinity))
+  for (const { startsAt, services } of search.serviceDays) {
+    const dayStart = startsAt / SECOND
+    for (const trip of pattern.trips) {
+      if (dayStart + trip.start >= search.deadline) break
+      if (dayStart + endTime(trip) < earliestTime || !services.has(trip.serviceId)) continue
+      scanTrip(trip, dayStart, patternBoardings, arrivals)
+    }
+  }
+  return arrivals
+}
+
+/** Adds one ride from each of `boardings`, and returns the arrivals that improved. */
+const scanRides = (search: Search, boardings: Labels): Labels => {
+  const { timetable, bestArrivals, deadline } = search
   const patterns = new Set<Pattern>()
   for (const stop of boardings.keys()) {
     for (const { pattern } of timetable.callsByStop.get(stop.id) ?? []) patterns.add(pattern)
   }
 
-  const arrivals: Labels = new Map()
+  const improved: Labels = new Map()
   for (const pattern of patterns) {
-    const patternBoardings = pattern.stops.map(({ stop }) => boardings.get(stop))
-    const patternArrivals = pattern.stops.map(({ stop }) => arrivals.get(stop))
-    const earliestTime = Math.min(...patternBoardings.map((label) => label?.time ?? Infinity))
-    for (const { startsAt, services } of serviceDays) {
-      const dayStart = startsAt / SECOND
-      // A later trip may overtake an earlier one, so every trip in the time window is scanned.
-      for (const trip of pattern.trips) {
-        if (dayStart + trip.start >= deadline) break
-        if (dayStart + endTime(trip) < earliestTime || !services.has(trip.serviceId)) continue
-        scanTrip(trip, dayStart, patternBoardings, patternArrivals)
-      }
-    }
+    const arrivals = scanPattern(search, pattern, boardings)
     pattern.stops.forEach(({ stop }, index) => {
-      const label = patternArrivals[index]
+      const label = arrivals[index]
       if (!label || label.time >= deadline) return
-      if (isBetter(label.time, label.walkSeconds, arrivals.get(stop))) arrivals.set(stop, label)
+      if (!isBetter(label.time, label.walkSeconds, bestArrivals.get(stop))) return
+      bestArrivals.set(stop, label)
+      improved.set(stop, label)
     })
   }
-  return arrivals
+  return improved
 }
 
-/** Returns the stops where a transfer lets the rider board earlier than in `earlierBoardings`. */
-const scanTransfers = (query: JourneyQuery, arrivals: Labels, earlierBoardings: Labels): Labels => {
-  const boardings: Labels = new Map()
+/** Adds one transfer from each of `arrivals`, and returns the boardings that improved. */
+const scanTransfers = (search: Search, arrivals: Labels): Labels => {
+  const { transfers, bestBoardings, deadline } = search
+  const improved: Labels = new Map()
   for (const [arrivalStop, arrival] of arrivals) {
-    const walks = [{ stop: arrivalStop, seconds: 0 }, ...(query.transfers.get(arrivalStop) ?? [])]
-    for (const { stop, seconds } of walks) {
+    for (const { stop, seconds } of transfers.get(arrivalStop) ?? []) {
       const time = arrival.time + seconds + TRANSFER_BUFFER_SECONDS
       const walkSeconds = arrival.walkSeconds + seconds
-      if (time >= (earlierBoardings.get(stop)?.time ?? Infinity)) continue
-      if (isBetter(time, walkSeconds, boardings.get(stop))) {
-        boardings.set(stop, { time, walkSeconds, last: arrival.last })
-      }
+      if (time >= deadline || !isBetter(time, walkSeconds, bestBoardings.get(stop))) continue
+      const label = { time, walkSeconds, last: arrival.last }
+      bestBoardings.set(stop, label)
+      improved.set(stop, label)
     }
   }
-  return boardings
+  return improved
 }
 
 const findDestinationLabel = (egressWalks: StopWalk[], arrivals: Labels): Label | undefined => {
@@ -155,25 +170,23 @@ const toJourney = (destination: Label): Journey => {
  * Returns the earliest journey first, then each later one that needs fewer rides.
  */
 export const findJourneys = (query: JourneyQuery): Journey[] => {
-  const journeys: Journey[] = []
-  const earlierBoardings: Labels = new Map()
-  let { deadline } = query
   let boardings: Labels = new Map(
     query.accessWalks.map(({ stop, seconds }) => [
       stop,
       { time: query.startTime + seconds, walkSeconds: seconds },
     ]),
   )
+  const search: Search = { ...query, bestArrivals: new Map(), bestBoardings: new Map(boardings) }
+  const journeys: Journey[] = []
 
   for (let rideCount = 1; rideCount <= MAX_RIDES; rideCount += 1) {
-    const arrivals = scanRides(query, boardings, deadline)
-    const destination = findDestinationLabel(query.egressWalks, arrivals)
-    if (destination && destination.time < deadline) {
+    const arrivals = scanRides(search, boardings)
+    const destination = findDestinationLabel(search.egressWalks, arrivals)
+    if (destination && destination.time < search.deadline) {
       journeys.unshift(toJourney(destination))
-      deadline = destination.time
+      search.deadline = destination.time
     }
-    for (const [stop, label] of boardings) earlierBoardings.set(stop, label)
-    if (rideCount < MAX_RIDES) boardings = scanTransfers(query, arrivals, earlierBoardings)
+    boardings = scanTransfers(search, arrivals)
   }
   return journeys
 }

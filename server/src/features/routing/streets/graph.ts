@@ -1,6 +1,6 @@
 import createGraph, { type Link, type NodeId } from "ngraph.graph"
 import { eachInSlices } from "../../../core/slices.ts"
-import { buildSpatialSearch, getShapeLength } from "../geometry.ts"
+import { buildSpatialIndex, EMPTY_SPATIAL_INDEX, getShapeLength } from "../geometry.ts"
 import { FERRY_WAIT_SECONDS, WALKING_METRES_PER_SECOND } from "../rules.ts"
 import type { EdgeSpan, StreetEdge, StreetGraph, StreetNetwork } from "./model.ts"
 
@@ -12,7 +12,7 @@ export const EMPTY_STREET_NETWORK: StreetNetwork = {
   attribution: null,
   edges: [],
   graph: createGraph(),
-  findEdgesNear: () => [],
+  edgeIndex: EMPTY_SPATIAL_INDEX,
 }
 
 /** The weight that searches minimise, in metres. */
@@ -52,7 +52,7 @@ export const indexStreetNetwork = async (
 ): Promise<StreetNetwork> => ({
   ...source,
   graph: await buildStreetGraph(source.edges),
-  findEdgesNear: await buildSpatialSearch(
+  edgeIndex: await buildSpatialIndex(
     source.edges.filter(({ kind }) => kind !== "ferry"),
     ({ shape }) => shape,
   ),

@@ -1,7 +1,7 @@
 import type { Point } from "@meydan/contracts"
 import type { Graph, NodeId } from "ngraph.graph"
 import type { ShapePoint } from "../../timetable/index.ts"
-import type { SpatialSearch } from "../geometry.ts"
+import type { SpatialIndex } from "../geometry.ts"
 
 export type StreetKind = "avenue" | "street" | "path" | "steps" | "ferry"
 
@@ -32,5 +32,5 @@ export type StreetNetwork = {
   edges: readonly StreetEdge[]
   graph: StreetGraph
   /** Excludes ferries, which can be boarded only at their ends. */
-  findEdgesNear: SpatialSearch<StreetEdge>
+  edgeIndex: SpatialIndex<StreetEdge>
 }

@@ -5,7 +5,7 @@ import { getShapeLength } from "../geometry.ts"
 import { DETOUR_FACTOR } from "../rules.ts"
 import { getSpanCost } from "../streets/graph.ts"
 import type { StreetGraph } from "../streets/model.ts"
-import type { Snap, SnappedPoint } from "./snap.ts"
+import { isOffStreet, type Snap, type SnappedPoint } from "./snap.ts"
 
 const ADJACENT_METRES = 20
 
@@ -36,9 +36,22 @@ const measureJunctions = (
   return distances
 }
 
-/** Points this close are walked between directly, without a detour to the street and back. */
 export const isAdjacent = (from: SnappedPoint, to: SnappedPoint): boolean =>
   metresBetween(from.point, to.point) < ADJACENT_METRES
+
+/**
+ * Returns where a walk joins and leaves the streets. Returns `undefined` when it is a straight line:
+ * an end has no street near it, or the ends are nearer to each other than to the streets.
+ */
+export const getStreetEnds = (
+  from: SnappedPoint,
+  to: SnappedPoint,
+): { entry: Snap; exit: Snap } | undefined => {
+  const [entry, exit] = [from.snap, to.snap]
+  if (!entry || !exit || isAdjacent(from, to)) return undefined
+  const isDetour = entry.offsetMetres + exit.offsetMetres >= metresBetween(from.point, to.point)
+  return isDetour && (isOffStreet(entry) || isOffStreet(exit)) ? undefined : { entry, exit }
+}
 
 export const estimateWalkMetres = (from: SnappedPoint, to: SnappedPoint): number =>
   metresBetween(from.point, to.point) * DETOUR_FACTOR
@@ -53,14 +66,15 @@ export const measureWalks = <Target extends SnappedPoint>(
   const junctions = origin.snap && measureJunctions(graph, origin.snap, maxMetres)
 
   const measureWalk = (target: Target): number => {
-    const [from, to] = [origin.snap, target.snap]
-    if (!from || !to || isAdjacent(origin, target)) return estimateWalkMetres(origin, target)
-    const candidates = getEdgeEnds(to).map(
+    const ends = getStreetEnds(origin, target)
+    if (!ends) return estimateWalkMetres(origin, target)
+    const { entry, exit } = ends
+    const candidates = getEdgeEnds(exit).map(
       ({ id, metres }) => (junctions?.get(id) ?? Infinity) + metres,
     )
-    if (from.edge === to.edge) {
-      const edgeMetres = Math.abs(to.alongMetres - from.alongMetres)
-      candidates.push(from.offsetMetres + edgeMetres + to.offsetMetres)
+    if (entry.edge === exit.edge) {
+      const edgeMetres = Math.abs(exit.alongMetres - entry.alongMetres)
+      candidates.push(entry.offsetMetres + edgeMetres + exit.offsetMetres)
     }
     return Math.min(...candidates)
   }

@@ -9,16 +9,12 @@ const MIN_SECTION_METRES = 15
 /** Bearings are taken over this distance, so that the shape of a kerb is not read as a turn. */
 const BEARING_METRES = 20
 
-/** The part of a walk that one step describes. `turn` is null on the first. */
-export type Section = {
-  name: string
-  kind: StreetKind
-  turn: Turn | null
-  points: Point[]
-  metres: number
-}
+type Segment = { name: string; kind: StreetKind; points: Point[]; metres: number }
 
-export const getInitialBearing = (points: Point[]): number => {
+/** The part of a walk that one step describes. `turn` is null on the first. */
+export type Section = Segment & { turn: Turn | null; bearing: number }
+
+const getInitialBearing = (points: Point[]): number => {
   const shape = measureShape(points)
   return bearingBetween(pointAlong(shape, 0), pointAlong(shape, BEARING_METRES))
 }
@@ -32,70 +28,71 @@ const classifyTurn = (degrees: number): Turn => {
   return "u_turn"
 }
 
-const getTurn = (incoming: Point[], outgoing: Point[]): Turn => {
-  const reverseBearing = getInitialBearing(incoming.toReversed())
-  return classifyTurn(((getInitialBearing(outgoing) - reverseBearing + 360) % 360) - 180)
+const getTurn = (incoming: Segment, outgoing: Segment): Turn => {
+  const reverseBearing = getInitialBearing(incoming.points.toReversed())
+  return classifyTurn(((getInitialBearing(outgoing.points) - reverseBearing + 360) % 360) - 180)
 }
 
-const isSameStreet = (a: Section, b: Section): boolean => {
+const isSameStreet = (a: Segment, b: Segment): boolean => {
   if (a.name !== b.name) return false
   return a.name === "" ? a.kind === b.kind : (a.kind === "ferry") === (b.kind === "ferry")
 }
 
-const isGentleTurn = (turn: Turn | null): boolean =>
-  turn === "straight" || turn === "slight_left" || turn === "slight_right"
+const isContinuation = (previous: Segment, next: Segment): boolean =>
+  isSameStreet(previous, next) &&
+  ["straight", "slight_left", "slight_right"].includes(getTurn(previous, next))
 
-const isShort = ({ kind, metres }: Section): boolean =>
+const isShort = ({ kind, metres }: Segment): boolean =>
   kind !== "ferry" && metres < MIN_SECTION_METRES
 
-const extendSection = (section: Section, { points, metres }: Section): void => {
-  section.points.push(...points.slice(1))
-  section.metres += metres
+const extendSegment = (segment: Segment, { points, metres }: Segment): void => {
+  segment.points.push(...points.slice(1))
+  segment.metres += metres
 }
 
-const toSection = ({ edge, startMetres, endMetres }: EdgeSpan): Section => ({
+const toSegment = ({ edge, startMetres, endMetres }: EdgeSpan): Segment => ({
   name: edge.name,
   kind: edge.kind,
-  turn: null,
   points: sliceShape(edge.shape, startMetres, endMetres),
   metres: Math.abs(endMetres - startMetres),
 })
 
-/** Sets each section's turn, and joins the sections that carry on along one street. */
-const joinContinuations = (sections: Section[]): Section[] => {
-  const joined: Section[] = []
-  for (const section of sections) {
+const joinContinuations = (segments: Segment[]): Segment[] => {
+  const joined: Segment[] = []
+  for (const segment of segments) {
     const previous = joined.at(-1)
-    const turn = previous ? getTurn(previous.points, section.points) : null
-    if (previous && isSameStreet(previous, section) && isGentleTurn(turn)) {
-      extendSection(previous, section)
+    if (previous && isContinuation(previous, segment)) extendSegment(previous, segment)
+    else joined.push(segment)
+  }
+  return joined
+}
+
+/** Adds each short segment to the one before it. A short first segment takes the next one's name. */
+const joinShortSegments = (segments: Segment[]): Segment[] => {
+  const joined: Segment[] = []
+  for (const segment of segments) {
+    const previous = joined.at(-1)
+    if (previous && isShort(previous)) {
+      extendSegment(previous, segment)
+      previous.name = segment.name
+      previous.kind = segment.kind
+    } else if (previous && isShort(segment)) {
+      extendSegment(previous, segment)
     } else {
-      joined.push({ ...section, turn })
+      joined.push(segment)
     }
   }
   return joined
 }
 
-/** Adds each short section to the one before it. A short first section takes the next one's name. */
-const absorbShortSections = (sections: Section[]): Section[] => {
-  const kept: Section[] = []
-  for (const section of sections) {
-    const previous = kept.at(-1)
-    if (previous && isShort(previous)) {
-      extendSection(previous, section)
-      previous.name = section.name
-      previous.kind = section.kind
-    } else if (previous && isShort(section)) {
-      extendSection(previous, section)
-    } else {
-      kept.push(section)
-    }
-  }
-  return kept
-}
-
 /** Groups a path into sections: a new one starts at each turn and each change of street. */
 export const splitIntoSections = (path: EdgeSpan[]): Section[] => {
-  const streets = joinContinuations(path.map(toSection))
-  return joinContinuations(absorbShortSections(streets))
+  const streets = joinContinuations(path.map(toSegment))
+  // Removing a crossing can make the segments on either side of it one street.
+  const segments = joinContinuations(joinShortSegments(streets))
+  return segments.map((segment, index) => {
+    const previous = segments[index - 1]
+    const turn = previous ? getTurn(previous, segment) : null
+    return { ...segment, turn, bearing: getInitialBearing(segment.points) }
+  })
 }

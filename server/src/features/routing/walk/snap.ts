@@ -1,10 +1,10 @@
 import type { Point } from "@meydan/contracts"
 import { placeStops } from "../../timetable/index.ts"
-import { MAX_SNAP_METRES } from "../rules.ts"
+import { MAX_SNAP_METRES, OFF_STREET_METRES } from "../rules.ts"
 import type { StreetEdge, StreetNetwork } from "../streets/model.ts"
 
-/** Most points are beside a street, so a small radius is tried first. */
-const FIRST_RADIUS_METRES = 50
+/** The number of edges, nearest by bounding box, whose exact distance is measured. */
+const CANDIDATE_COUNT = 24
 
 /** The nearest position on a street: `alongMetres` along `edge`, `offsetMetres` from the point. */
 export type Snap = { edge: StreetEdge; alongMetres: number; offsetMetres: number }
@@ -12,18 +12,15 @@ export type Snap = { edge: StreetEdge; alongMetres: number; offsetMetres: number
 /** `snap` is undefined when no street is within `MAX_SNAP_METRES`. */
 export type SnappedPoint = { point: Point; snap: Snap | undefined }
 
-const findSnap = (streets: StreetNetwork, point: Point, radiusMetres: number): Snap | undefined => {
-  let nearest: Snap | undefined
-  for (const edge of streets.findEdgesNear(point, radiusMetres)) {
+export const snapPoint = (streets: StreetNetwork, point: Point): SnappedPoint => {
+  let snap: Snap | undefined
+  for (const edge of streets.edgeIndex.findNearest(point, CANDIDATE_COUNT)) {
     const [placement] = placeStops(edge.shape, [point])
-    if (placement && placement.offset < (nearest?.offsetMetres ?? radiusMetres)) {
-      nearest = { edge, alongMetres: placement.along, offsetMetres: placement.offset }
+    if (placement && placement.offset < (snap?.offsetMetres ?? MAX_SNAP_METRES)) {
+      snap = { edge, alongMetres: placement.along, offsetMetres: placement.offset }
     }
   }
-  return nearest
+  return { point, snap }
 }
 
-export const snapPoint = (streets: StreetNetwork, point: Point): SnappedPoint => ({
-  point,
-  snap: findSnap(streets, point, FIRST_RADIUS_METRES) ?? findSnap(streets, point, MAX_SNAP_METRES),
-})
+export const isOffStreet = ({ offsetMetres }: Snap): boolean => offsetMetres > OFF_STREET_METRES
