@@ -1,8 +1,14 @@
 import type { Routes } from "navigation/route"
+import RoutePlannerScreen from "./RoutePlannerScreen/RoutePlannerScreen"
+import type { WaypointParams, WaypointRole } from "./waypoints"
+import WaypointSearchScreen from "./WaypointSearchScreen/WaypointSearchScreen"
 
 export type RoutingParams = {
-  /** `to` is `lat,lng`, and `name` what to call it. */
-  RoutePlanner: { to?: string; name?: string } | undefined
+  RoutePlanner: WaypointParams | undefined
+  WaypointSearch: { role: WaypointRole }
 }
 
-export const routingRoutes: Routes<RoutingParams> = {}
+export const routingRoutes: Routes<RoutingParams> = {
+  RoutePlanner: { component: RoutePlannerScreen, path: "route" },
+  WaypointSearch: { component: WaypointSearchScreen },
+}
