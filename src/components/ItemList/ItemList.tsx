@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list"
 import { usePullToRefresh } from "hooks/usePullToRefresh"
 import type { ReactElement } from "react"
 import { Keyboard, ScrollView, View } from "react-native"
+import ListCell from "./ListCell"
 
 const HALF_VISIBLE = { itemVisiblePercentThreshold: 50 }
 const FROM_THE_TOP = { disabled: true }
@@ -57,6 +58,7 @@ const ItemList = <Item extends { id: string | number }>({
       renderItem={({ item }) =>
         cards ? <View className="px-4 py-2">{renderItem(item)}</View> : renderItem(item)
       }
+      CellRendererComponent={ListCell}
       contentContainerStyle={cards ? AROUND_CARDS : undefined}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
