@@ -126,3 +126,12 @@ test("a server that loses its database mid-delivery finishes once it is back", a
   await delivered()
   expect(asked()).toEqual({ all: DONORS + BATCH, distinct: DONORS })
 })
+
+test("an audience of exactly one batch is notified once", async () => {
+  await query(`update users set blood_alerts = false where id in (
+    select id from users where blood_alerts and blood_group = '0+' offset ${BATCH})`)
+  await startAnother()
+  await sendAlert("blood")
+  await delivered()
+  expect(asked()).toEqual({ all: BATCH, distinct: BATCH })
+})

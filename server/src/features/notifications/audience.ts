@@ -45,39 +45,54 @@ export const hasKindEnabled = (kind: NotificationKind): SQL<boolean> => {
   return toggle ? sql`${users[toggle]}` : sql`true`
 }
 
-const selectRecipients = (kind: NotificationKind, where: SQL | undefined): SQL => sql`
-  select ${users.id}, ${users.language}, ${hasKindEnabled(kind)} as "isEnabled",
-    ${users.email} is not null as "hasEmail",
-    (select coalesce(json_agg(device), '[]') from (
-      select ${devices.token}, ${devices.platform} from ${devices}
-      where ${eq(devices.userId, users.id)}) as device) as devices
-  from ${users} where ${where}
-  order by ${users.id} limit ${RECIPIENTS_PER_BATCH}`
-
 export const findRecipients = async (
   { db }: BaseDeps,
   kind: NotificationKind,
-  ids: string[],
-): Promise<Recipient[]> =>
-  (await db.execute<Recipient>(selectRecipients(kind, inArray(users.id, ids)))).rows
-
-/** The next batch in order of id, each with the notification now in their inbox. */
-export const takeBatch = async (
-  { db, clock }: BaseDeps,
-  { id, kind, donors, createdAt }: NotificationRow,
-  afterUserId: string | null,
+  userIds: string[],
 ): Promise<Recipient[]> => {
+  const { rows } = await db.execute<Recipient>(sql`
+    select ${users.id}, ${users.language}, ${hasKindEnabled(kind)} as "isEnabled",
+      ${users.email} is not null as "hasEmail",
+      (select coalesce(json_agg(device), '[]') from (
+        select ${devices.token}, ${devices.platform} from ${devices}
+        where ${eq(devices.userId, users.id)}) as device) as devices
+    from ${users} where ${users.id} = any(${sql.param(userIds)})`)
+  return rows
+}
+
+/** Sorts after every user id, so a completed fan-out stores no recipient's id as its cursor. */
+export const FINAL_CURSOR = "ffffffff-ffff-ffff-ffff-ffffffffffff"
+
+export type Batch = { recipients: Recipient[]; nextCursor: string }
+
+/** Returns the recipients after `cursor` in id order, and writes their inbox rows. Idempotent. */
+export const loadBatch = async (
+  deps: BaseDeps,
+  { id, kind, donors, createdAt }: NotificationRow,
+  cursor: string | null,
+): Promise<Batch> => {
   const audience = donors
-    ? isInAudience(donors, clock.now())
+    ? isInAudience(donors, deps.clock.now())
     : sql`${users.id} in (
         select ${inboxEntries.userId} from ${inboxEntries}
         where ${eq(inboxEntries.notificationId, id)})`
-  const remaining = and(audience, afterUserId ? gt(users.id, afterUserId) : undefined)
-  const { rows } = await db.execute<Recipient>(sql`
-    with batch as (${selectRecipients(kind, remaining)}),
-    filed as (
-      insert into ${inboxEntries} (notification_id, user_id, created_at)
-      select ${id}, id, ${createdAt} from batch on conflict do nothing)
-    select * from batch order by id`)
-  return rows
+  const { rows } = await deps.db.execute<{ id: string }>(sql`
+    select ${users.id} from ${users}
+    where ${and(audience, cursor ? gt(users.id, cursor) : undefined)}
+    order by ${users.id} limit ${RECIPIENTS_PER_BATCH}`)
+  const userIds = rows.map((row) => row.id)
+
+  const [recipients] = await Promise.all([
+    findRecipients(deps, kind, userIds),
+    // Named recipients received their inbox rows in the transaction that created the notification.
+    donors &&
+      deps.db.execute(sql`
+        insert into ${inboxEntries} (notification_id, user_id, created_at)
+        select ${id}, unnest(${sql.param(userIds)}::uuid[]), ${createdAt}
+        on conflict do nothing`),
+  ])
+  return {
+    recipients: recipients.filter(({ isEnabled }) => isEnabled),
+    nextCursor: userIds[RECIPIENTS_PER_BATCH - 1] ?? FINAL_CURSOR,
+  }
 }

@@ -3,28 +3,23 @@ import { z } from "zod"
 import type { Deps } from "../../core/deps.ts"
 import { type NotificationRow, notifications } from "../../db/schema/notifications.ts"
 import { defineJob } from "../../jobs/job.ts"
-import { type Recipient, takeBatch } from "./audience.ts"
+import { type Batch, FINAL_CURSOR, loadBatch } from "./audience.ts"
 import { followUp } from "./follow-up.ts"
 import { notPushed, type PushResult, pushTo } from "./push.ts"
 import { findDeliverable } from "./record.ts"
-import { RECIPIENTS_PER_BATCH } from "./rules.ts"
-
-/** Sorts after every user id, so a completed fan-out stores no recipient's id as its cursor. */
-const FINAL_CURSOR = "ffffffff-ffff-ffff-ffff-ffffffffffff"
-
-type FinishedBatch = { cursor: string; recipients: Recipient[]; result: PushResult }
 
 /** Returns false if another process has taken over the job and already advanced the cursor. */
 const saveProgress = (
   deps: Deps,
   notification: NotificationRow,
-  { cursor, recipients, result }: FinishedBatch,
+  { recipients, nextCursor }: Batch,
+  result: PushResult,
 ): Promise<boolean> =>
   deps.db.transaction(async (tx) => {
     const { rowCount } = await tx
       .update(notifications)
       .set({
-        fannedOutTo: cursor,
+        fannedOutTo: nextCursor,
         recipients: sql`${notifications.recipients} + ${recipients.length}`,
       })
       .where(
@@ -45,38 +40,33 @@ export const fanOut = defineJob(
   async (deps, { id }, { signal }) => {
     let isGatewayDown = false
 
-    const deliverBatch = async (
-      notification: NotificationRow,
-      batch: Recipient[],
-      cursor: string,
-    ): Promise<boolean> => {
-      const recipients = batch.filter(({ isEnabled }) => isEnabled)
+    const deliverBatch = async (notification: NotificationRow, batch: Batch): Promise<boolean> => {
       // After one failed call, later batches go straight to the retry job. A timeout on each would
       // delay the inbox entries and the fallback messages.
       const result = isGatewayDown
-        ? notPushed(recipients)
-        : await pushTo(deps, notification, recipients)
+        ? notPushed(batch.recipients)
+        : await pushTo(deps, notification, batch.recipients)
       isGatewayDown = Boolean(result.gatewayDown)
-      return saveProgress(deps, notification, { cursor, recipients, result })
+      return saveProgress(deps, notification, batch, result)
     }
 
-    let batch: Recipient[] | undefined
-    for (;;) {
+    let batch: Batch | undefined
+    do {
       signal.throwIfAborted()
       const notification = await findDeliverable(deps, id)
       if (!notification) return
-      batch ??= await takeBatch(deps, notification, notification.fannedOutTo)
-      if (batch.length === 0) return
-      const cursor: string = batch[RECIPIENTS_PER_BATCH - 1]?.id ?? FINAL_CURSOR
+      batch ??= await loadBatch(deps, notification, notification.fannedOutTo)
 
-      // takeBatch is idempotent, so the next batch can load while this one is at the gateway.
-      const [isSaved, nextBatch]: [boolean, Recipient[]] = await Promise.all([
-        deliverBatch(notification, batch, cursor),
-        cursor === FINAL_CURSOR ? [] : takeBatch(deps, notification, cursor),
+      // The next batch loads while this one is at the gateway.
+      const [isSaved, nextBatch]: [boolean, Batch | undefined] = await Promise.all([
+        deliverBatch(notification, batch),
+        batch.nextCursor === FINAL_CURSOR
+          ? undefined
+          : loadBatch(deps, notification, batch.nextCursor),
       ])
       if (!isSaved) return
       batch = nextBatch
-    }
+    } while (batch)
   },
   "push",
 )
