@@ -126,6 +126,21 @@ test("a request that returns to verification stops offering donation", async ({
   await expect(page.button("I can donate")).toHaveCount(0)
 })
 
+test("Home hides the banner once the donor pauses alerts", async ({ phone, server }) => {
+  const donor = await server.as("donor")
+  const { path } = await openNeed(server)
+  await donor.post(`${path}/offers`)
+  await donor.patch(`${path}/offers/mine`, { status: "donated" })
+  await openNeed(server)
+  const page = await phone({ as: "donor", lang: "en" })
+  await expect(page.text("Your blood is needed")).toBeVisible()
+
+  await page.openLink("donor")
+  await page.getByRole("switch", { name: /^Pause alerts/ }).click()
+  await page.button("Back").click()
+  await expect(page.getByText("Your blood is needed")).toHaveCount(0)
+})
+
 test("the list shows the requester their own pending request", async ({ phone, server }) => {
   await postNeed(server, { owner: await server.as("resident") })
   const page = await phone({ as: "resident", lang: "en", open: "blood" })

@@ -39,7 +39,9 @@ const OptionChips = <Value,>({
                 : "border border-outline bg-surface py-2",
             )}
           >
-            <AppText weight={500}>{option.label}</AppText>
+            <AppText weight={500} className={equalWidth ? "text-center" : undefined}>
+              {option.label}
+            </AppText>
           </Tap>
         )
       })}
