@@ -19,7 +19,8 @@ const createCallerLoader = ({ db }: Deps): ((sessionId: string) => Promise<Calle
     .select({ id: users.id, role: users.role, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.id} = any(${sql.placeholder("sessionIds")})`)
+    // The subquery hides the array's length from the planner, which would replan every execution.
+    .where(sql`${sessions.id} = any((select ${sql.placeholder("sessionIds")}::uuid[])::uuid[])`)
     .prepare("find_callers")
   return createBatchLoader(async (sessionIds) => {
     const callers = await statement.execute({ sessionIds })
