@@ -7,9 +7,9 @@ import type { ArrivalEstimate } from "./residual-model.ts"
 // their uncertainty. The bias adds error, so a feedback loop holds the mean absolute error below
 // that of the baseline, which carries the current delay forward.
 
-const BIAS_FACTOR = { min: 0.3, initial: 0.6, max: 1.2 }
+const BIAS_FACTOR = { min: 0.3, initial: 0.65, max: 1.2 }
 /** The error budget, as a fraction of the baseline's error. */
-const BUDGET_FRACTION = 0.97
+const BUDGET_FRACTION = 0.92
 /** The change in the bias factor for each unit of unused budget. */
 const FEEDBACK_GAIN = 8
 
