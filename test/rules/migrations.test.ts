@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { createRequire } from "node:module"
 import { expect, it } from "vitest"
+import { databaseSchema } from "../support/schema.ts"
 
 // drizzle-kit's ES module build calls `require`, so only its CommonJS build loads.
 const { generateDrizzleJson, generateMigration } = createRequire(import.meta.url)("drizzle-kit/api")
@@ -13,9 +14,12 @@ const readLatestSnapshot = () => {
 }
 
 it("has a migration for every change to the database schema", async () => {
-  const modules = import.meta.glob("../../server/src/db/schema/*.ts", { eager: true })
-  const schema = Object.assign({}, ...Object.values(modules))
   const latestSnapshot = readLatestSnapshot()
-  const currentSnapshot = generateDrizzleJson(schema, latestSnapshot.id, undefined, "snake_case")
+  const currentSnapshot = generateDrizzleJson(
+    databaseSchema,
+    latestSnapshot.id,
+    undefined,
+    "snake_case",
+  )
   expect(await generateMigration(latestSnapshot, currentSnapshot)).toEqual([])
 })
