@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net"
 import { SECOND } from "@meydan/contracts"
 import { OperatorError, rootCause } from "../core/errors.ts"
 import type { Stop } from "../core/feature.ts"
+import { ApiResponse } from "./response.ts"
 
 const TIME_TO_FINISH_CALLS = 20 * SECOND
 
@@ -18,7 +19,10 @@ export const listen = async (
   port: number,
   respond: (request: IncomingMessage, response: ServerResponse) => unknown,
 ): Promise<RunningServer> => {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, respond)
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE, ServerResponse: ApiResponse },
+    respond,
+  )
   await once(server.listen({ port, host, backlog: 4096 }), "listening").catch((error: unknown) => {
     throw new OperatorError(`Cannot listen (HOST, PORT): ${rootCause(error).message}`)
   })

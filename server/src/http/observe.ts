@@ -5,6 +5,7 @@ import { Histogram } from "prom-client"
 import type { Deps } from "../core/deps.ts"
 import { metricsOf } from "../core/metrics.ts"
 import type { HttpEnv } from "./endpoint.ts"
+import type { ApiResponse } from "./response.ts"
 
 type Exchange = HttpEnv["Bindings"]
 
@@ -40,7 +41,8 @@ export const observeCalls = (deps: Deps): ((bindings: HttpBindings) => Exchange)
     const started = performance.now()
     const requestId = `${idPrefix}-${(calls += 1)}`
     const exchange: Exchange = { incoming, outgoing, requestId, route: "unknown" }
-    outgoing.setHeader("Date", date()).setHeader("X-Request-Id", requestId)
+    const response = outgoing as ApiResponse
+    response.defaultHeaders = { Date: date(), "X-Request-Id": requestId }
     outgoing.on("close", () => {
       const ms = performance.now() - started
       const call = { method: incoming.method, route: exchange.route, status: outgoing.statusCode }
