@@ -2,14 +2,8 @@ import { SECOND } from "@meydan/contracts"
 import { pollBuses } from "../../server/src/features/buses/index.ts"
 import { expect } from "./fixtures.ts"
 
-/** Returns a `prepare` option that gives the page a fake clock, `offsetMs` ahead of the server's. */
-export const createClockInstaller =
-  (server, offsetMs = 0) =>
-  (page) =>
-    page.clock.install({ time: server.clock.now().getTime() + offsetMs })
-
 /** Advances the server's clock, polls the feed, then advances the page's fake clock. */
-export const advanceClocks = async (durationMs, server, page) => {
+export const advanceAndPoll = async (durationMs, server, page) => {
   server.clock.advance(durationMs)
   await pollBuses(server.deps)
   await page?.clock.fastForward(durationMs)
@@ -18,6 +12,6 @@ export const advanceClocks = async (durationMs, server, page) => {
 /** Advances both clocks until `condition` is true. A step is shorter than the app's request timeout. */
 export const advanceUntil = (condition, server, page) =>
   expect(async () => {
-    await advanceClocks(5 * SECOND, server, page)
+    await advanceAndPoll(5 * SECOND, server, page)
     expect(await condition()).toBe(true)
   }).toPass({ intervals: [50] })

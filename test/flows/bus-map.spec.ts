@@ -1,9 +1,10 @@
 import { BUS_REFRESH_INTERVAL, MINUTE, SECOND } from "@meydan/contracts"
 import { pollBuses } from "../../server/src/features/buses/index.ts"
 import { readGtfs, replaceTimetable } from "../../server/src/features/timetable/index.ts"
-import { advanceClocks, advanceUntil, createClockInstaller } from "../browser/buses.ts"
+import { advanceAndPoll, advanceUntil } from "../browser/buses.ts"
 import { expect, test } from "../browser/fixtures.ts"
 import { countRenders, takeRenders } from "../browser/renders.ts"
+import { installTownClock } from "../browser/town-clock.ts"
 import { gtfsZip } from "../support/gtfs.ts"
 
 const CENTRE = { lat: 40.1467, lng: 26.4086 }
@@ -92,7 +93,7 @@ test("an open map loads a newly imported timetable with its expiry warning", asy
   server,
   phone,
 }) => {
-  const page = await phone({ open: "buses", prepare: createClockInstaller(server) })
+  const page = await phone({ open: "buses", prepare: installTownClock(server) })
   await expect(page.text("Hatlar henüz eklenmedi")).toBeVisible()
 
   await importTimetable(server, { endDate: 20250101 })
@@ -122,7 +123,7 @@ test("with 4,000 stops and 300 buses, a refresh moves markers without redrawing 
   )
   const page = await phone({
     open: "buses",
-    prepare: (tab) => Promise.all([createClockInstaller(server)(tab), countRenders(tab)]),
+    prepare: (tab) => Promise.all([installTownClock(server)(tab), countRenders(tab)]),
   })
   await page.button("M1 otobüsü").first().waitFor()
   await page
@@ -151,7 +152,7 @@ test("with 4,000 stops and 300 buses, a refresh moves markers without redrawing 
 
 test("a hidden map does not poll until it is shown again", async ({ server, phone }) => {
   await importTimetable(server)
-  const page = await phone({ open: "buses", prepare: createClockInstaller(server) })
+  const page = await phone({ open: "buses", prepare: installTownClock(server) })
   await page.text("Durak 3").waitFor()
   await page.tab("Profil").click()
   await expect(page.tab("Profil")).toHaveAttribute("aria-selected", "true")
@@ -159,7 +160,7 @@ test("a hidden map does not poll until it is shown again", async ({ server, phon
   page.on("request", (request) => requestPaths.push(new URL(request.url()).pathname))
 
   for (let elapsedMs = 0; elapsedMs <= MINUTE; elapsedMs += BUS_REFRESH_INTERVAL) {
-    await advanceClocks(BUS_REFRESH_INTERVAL, server, page)
+    await advanceAndPoll(BUS_REFRESH_INTERVAL, server, page)
   }
   expect(requestPaths.filter((path) => /^\/(buses|arrivals)/.test(path))).toEqual([])
 

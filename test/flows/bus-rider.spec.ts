@@ -1,6 +1,8 @@
 import { DAY, epochOf, MINUTE, SECOND } from "@meydan/contracts"
-import { advanceClocks, advanceUntil, createClockInstaller } from "../browser/buses.ts"
+import { advanceAndPoll, advanceUntil } from "../browser/buses.ts"
 import { expect, test } from "../browser/fixtures.ts"
+import { restartOfflineWhenStored } from "../browser/offline.ts"
+import { installTownClock } from "../browser/town-clock.ts"
 
 /** Kordon, towards Truva Atı. Only line Ç3 serves it. */
 const STOP_ID = "152"
@@ -26,14 +28,14 @@ const setReminder = async (page) => {
 
 // A reminder can only be set for a bus that is more than five minutes away.
 test.beforeEach(async ({ server }) => {
-  while ((await getExpectedMinutes(server)) < 8) await advanceClocks(30 * SECOND, server)
+  while ((await getExpectedMinutes(server)) < 8) await advanceAndPoll(30 * SECOND, server)
 })
 
 test("a rider saves a stop, sees it count down on Home, is reminded, and sees the feed fail and recover", async ({
   server,
   phone,
 }) => {
-  const page = await phone({ prepare: createClockInstaller(server) })
+  const page = await phone({ prepare: installTownClock(server) })
   await expect(page.heading("EN YAKIN DURAK")).toBeVisible()
 
   await test.step("find the stop, save it and set a reminder", async () => {
@@ -85,7 +87,7 @@ test("a rider saves a stop, sees it count down on Home, is reminded, and sees th
 test("a newer prediction reschedules the reminder", async ({ server, phone }) => {
   const page = await phone({
     open: `buses?stopId=${STOP_ID}`,
-    prepare: createClockInstaller(server),
+    prepare: installTownClock(server),
   })
   await setReminder(page)
   const initialTime = await getReminderTime(page)
@@ -101,7 +103,7 @@ test("with the phone's clock 10 minutes ahead, times follow the server's clock",
 }) => {
   const page = await phone({
     open: `buses?stopId=${STOP_ID}`,
-    prepare: createClockInstaller(server, 10 * MINUTE),
+    prepare: installTownClock(server, 10 * MINUTE),
   })
   const nextArrival = page.getByRole("button", LIVE_ARRIVAL).first()
   await setReminder(page)
@@ -126,14 +128,12 @@ test("pressing a live arrival lists the bus's next stops", async ({ phone }) => 
 test("a saved stop shows scheduled times offline on the next day", async ({ server, phone }) => {
   const page = await phone({
     open: `buses?stopId=${STOP_ID}`,
-    prepare: createClockInstaller(server),
+    prepare: installTownClock(server),
   })
   await page.button("Duraklarıma ekle").click()
-  await page.waitForFunction(() => localStorage["persist:offline"]?.includes("stopTimetable"))
 
-  await page.setOnline(false)
+  await restartOfflineWhenStored(page, "stopTimetable")
   await page.clock.fastForward(DAY)
-  await page.restart()
 
   await expect(
     page.getByRole("button", { name: /^Kordon .* Ç3 .*Tarife (\d+ dk|Şimdi)$/ }),
@@ -142,10 +142,8 @@ test("a saved stop shows scheduled times offline on the next day", async ({ serv
 
 test("a line's timetables open offline once the line has been viewed", async ({ phone }) => {
   const page = await phone({ open: "lines/3" })
-  await page.waitForFunction(() => localStorage["persist:offline"]?.includes("busLine("))
 
-  await page.setOnline(false)
-  await page.restart()
+  await restartOfflineWhenStored(page, "busLine(")
   await page.openLink("lines/3")
   await page.button("Yönü değiştir").click()
   await page.radio("Sefer saatleri").click()

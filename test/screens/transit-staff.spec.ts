@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from "@meydan/contracts"
 import { saveLearning } from "../../server/src/features/buses/start.ts"
-import { advanceClocks } from "../browser/buses.ts"
+import { advanceAndPoll } from "../browser/buses.ts"
 import { scene } from "../browser/scene.ts"
 
 const createNotices = async (server) => {
@@ -26,7 +26,7 @@ const createNotices = async (server) => {
 const recordAccuracy = async (server) => {
   const stepMs = 20 * SECOND
   for (let elapsedMs = 0; elapsedMs < 25 * MINUTE; elapsedMs += stepMs) {
-    await advanceClocks(stepMs, server)
+    await advanceAndPoll(stepMs, server)
   }
   await saveLearning(server.deps)
   return "staff/feed-health"
