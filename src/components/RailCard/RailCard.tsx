@@ -12,12 +12,11 @@ const SHAPES = {
   captioned: { width: "w-[9.375rem]", height: "min-h-[5.625rem]" },
 }
 
-const SCRIM_COLORS = [
-  "rgba(0, 0, 0, 0)",
-  "rgba(0, 0, 0, 0.1)",
-  "rgba(0, 0, 0, 0.58)",
-  "rgba(0, 0, 0, 0.8)",
-] as const
+/** A story's two-line caption covers more of the picture, so its scrim starts higher. */
+const SCRIM_COLORS = {
+  story: ["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.1)", "rgba(0, 0, 0, 0.58)", "rgba(0, 0, 0, 0.8)"],
+  wide: ["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.1)", "rgba(0, 0, 0, 0.8)"],
+} as const
 
 type Props = {
   /** `story` and `wide` carry the title on the picture, `captioned` under it. */
@@ -37,7 +36,7 @@ const RailCard = ({ shape, title, picture, badge, children, onPress }: Props): R
       <View className={clsx("overflow-hidden rounded-box bg-charcoal", SHAPES[shape].height)}>
         <View className="absolute inset-0">{picture}</View>
         {shape !== "captioned" && (
-          <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={SCRIM_COLORS[shape]} style={StyleSheet.absoluteFill} />
         )}
         <View className="grow items-start p-1.5">{badge}</View>
         {shape !== "captioned" && (

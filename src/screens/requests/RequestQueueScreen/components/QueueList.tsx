@@ -16,12 +16,13 @@ const QueueList = ({ filters, onOpen, onShowAll }: Props): ReactElement => {
   const query = useRequestQueueInfiniteQuery(filters, { refetchOnMountOrArgChange: true })
   useRefetchOnReturn(query)
 
-  const empty = Object.values(filters).some(Boolean) ? (
-    <EmptyState icon={Inbox} title={t("queue_no_match")} text={t("queue_no_match_hint")}>
-      <Button kind="secondary" label={t("queue_show_all")} onPress={onShowAll} />
+  const { status, ...otherFilters } = filters
+  const isFiltered = (status && status !== "open") || Object.values(otherFilters).some(Boolean)
+  const emptyKey = isFiltered ? "queue_no_match" : "queue_empty"
+  const empty = (
+    <EmptyState icon={Inbox} title={t(emptyKey)} text={t(`${emptyKey}_hint`)}>
+      {isFiltered && <Button kind="secondary" label={t("queue_show_all")} onPress={onShowAll} />}
     </EmptyState>
-  ) : (
-    <EmptyState icon={Inbox} title={t("queue_empty")} text={t("queue_empty_hint")} />
   )
 
   return (
