@@ -27,7 +27,13 @@ scene("route-options", { open: getStopLink("Terzioğlu") })
 
 scene("route-bus-directions", {
   open: getStopLink("Terzioğlu"),
-  steps: (page, t) => openDirections(page, t, "bus"),
+  steps: async (page, t) => {
+    await openDirections(page, t, "bus")
+    await page
+      .getByRole("button", { name: /otobüsüne binin|take bus/ })
+      .first()
+      .click()
+  },
 })
 
 scene("route-walk-step", {
