@@ -10,6 +10,7 @@ import PlacesRail from "screens/guide/components/PlacesRail"
 import CampaignsRail from "screens/shops/components/CampaignsRail"
 import FavouriteStops from "screens/transit/components/FavouriteStops"
 import { refreshEverything } from "store/session/effects"
+import LoadStatus from "./components/LoadStatus"
 import Masthead from "./components/Masthead"
 import QuickAccess from "./components/QuickAccess"
 
@@ -22,6 +23,7 @@ const TownHomeScreen = (): ReactElement => {
         <BloodBanner />
         <StoryStrip />
         <QuickAccess />
+        <LoadStatus />
         <FavouriteStops />
         <NextPrayerCard />
         <PlacesRail />
