@@ -2,6 +2,7 @@ import { SECOND } from "@meydan/contracts"
 import bindings, { type transit_realtime as Realtime } from "gtfs-realtime-bindings"
 import protobuf from "protobufjs"
 import type { Log } from "../../core/log.ts"
+import { eachInSlices } from "../../core/slices.ts"
 import {
   type FeedReading,
   type TripChange,
@@ -60,26 +61,37 @@ const changesIn = ({ tripUpdate, vehicle }: Realtime.FeedEntity): TripChange[] =
   return [{ tripId: trip.tripId, startDate, startTime, cancelled, skippedStops }]
 }
 
-const decode = (bytes: Buffer): FeedReading => {
-  const envelope = openEnvelope(bytes)
-  const readable = envelope.entities.flatMap((entity) => {
-    try {
-      return FeedEntity.decode(entity)
-    } catch {
-      return []
-    }
+/** Returns undefined if the entity is malformed. */
+const decodeEntity = (bytes: Uint8Array): Realtime.FeedEntity | undefined => {
+  try {
+    return FeedEntity.decode(bytes)
+  } catch {
+    return undefined
+  }
+}
+
+const decodeFeed = async (bytes: Buffer): Promise<FeedReading> => {
+  const { header, entities } = openEnvelope(bytes)
+  const vehicles: VehicleReport[] = []
+  const tripChanges: TripChange[] = []
+  let malformedCount = 0
+  await eachInSlices(entities, (entityBytes) => {
+    const entity = decodeEntity(entityBytes)
+    if (!entity) malformedCount += 1
+    if (!entity || entity.isDeleted) return
+    if (entity.vehicle) vehicles.push(reportOf(entity.id, entity.vehicle))
+    tripChanges.push(...changesIn(entity))
   })
-  const entities = readable.filter(({ isDeleted }) => !isDeleted)
   return {
-    vehicles: entities.flatMap(({ id, vehicle }) => (vehicle ? reportOf(id, vehicle) : [])),
-    tripChanges: entities.flatMap(changesIn),
-    madeAt: fromEpoch(Number(envelope.header.timestamp)),
-    malformed: envelope.entities.length - readable.length,
+    vehicles,
+    tripChanges,
+    madeAt: fromEpoch(Number(header.timestamp)),
+    malformed: malformedCount,
   }
 }
 
 export const gtfsRealtimeFeed = (address: string): VehicleFeed => ({
-  read: async (signal) => decode(await download(address, signal)),
+  read: async (signal) => decodeFeed(await download(address, signal)),
 })
 
 /** Adds trip updates from an address of their own. While it fails, its last answer stands. */
@@ -88,7 +100,7 @@ export const withTripUpdates = (feed: VehicleFeed, address: string, log: Log): V
   const refresh = async (): Promise<void> => {
     try {
       const bytes = await download(address, AbortSignal.timeout(TRIP_UPDATES_TIMEOUT))
-      changes = decode(bytes).tripChanges ?? []
+      changes = (await decodeFeed(bytes)).tripChanges ?? []
     } catch (err) {
       log.warn({ err }, "reading the trip updates failed")
     }
