@@ -1,7 +1,6 @@
 /** What the dev server's `/dev` routes and the stand-ins in the app agree on. */
 
 export const TEST_LOGINS = ["resident", "donor", "staff", "merchant"] as const
-export type TestLogin = (typeof TEST_LOGINS)[number]
 
 export type SentMessage = {
   id: number

@@ -2,7 +2,7 @@ import { json } from "node:stream/consumers"
 import type { RunningServer } from "../../server/src/server.ts"
 import { serveLocally } from "../local-http.ts"
 
-export type GatewayCall = {
+type GatewayCall = {
   notifications: { tokens: string[]; platform: number; data: { link: string } }[]
 }
 

@@ -29,7 +29,7 @@ export type TabParams = {
 }
 
 /** Params carry ids, and the destination reads the cache. */
-export type StackParams = { Main: NavigatorScreenParams<TabParams> | undefined } & AssistantParams &
+type StackParams = { Main: NavigatorScreenParams<TabParams> | undefined } & AssistantParams &
   BloodParams &
   DailyParams &
   EntryParams &

@@ -42,7 +42,7 @@ export type Format = {
   content: (tr: string, en: string | null | undefined) => string
 }
 
-export const dateLocales = { tr, en: enGB }
+const dateLocales = { tr, en: enGB }
 
 /** Applies the Turkish `i` to `İ` mapping without depending on the engine's locale data. */
 export const toLocaleUpperCase = (language: Language, text: string): string =>

@@ -9,7 +9,7 @@ export const newsContentSchema = z.object({
   bodyEn: optionalText(5000),
   imageId: idSchema.nullable().default(null),
 })
-export type NewsContent = z.infer<typeof newsContentSchema>
+type NewsContent = z.infer<typeof newsContentSchema>
 
 export const eventContentSchema = newsContentSchema
   .extend({ startsAt: instantSchema, endsAt: instantSchema, venue: typedText(1, 160) })

@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { instantSchema } from "../core/index.ts"
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   /** To donors who asked for alerts. */
   "blood",
   /** About the user's own blood request or offer. */

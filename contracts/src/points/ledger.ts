@@ -4,7 +4,7 @@ import { instantSchema } from "../core/index.ts"
 export const DAILY_GAME_POINTS = 50
 
 /** `redeem` is everything about vouchers: negative for a purchase, positive for a refund. */
-export const pointsReasonSchema = z.enum(["invite", "task", "game", "redeem", "checkin"])
+const pointsReasonSchema = z.enum(["invite", "task", "game", "redeem", "checkin"])
 export type PointsReason = z.infer<typeof pointsReasonSchema>
 
 export const pointsEntrySchema = z.object({

@@ -26,7 +26,7 @@ const latLngSchema = z
   })
   .meta({ example: "40.1467,26.4086" })
 
-export const travelModeSchema = z.enum(["walk", "bus"])
+const travelModeSchema = z.enum(["walk", "bus"])
 export type TravelMode = z.infer<typeof travelModeSchema>
 
 /** The query of `GET /route`. `at` is the earliest time to set off, and defaults to now. */

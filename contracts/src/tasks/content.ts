@@ -2,7 +2,7 @@ import { z } from "zod"
 import { idSchema, optionalText, saying, typedText } from "../core/index.ts"
 import { requestKindSchema } from "../requests/index.ts"
 
-export const MOST_TASK_POINTS = 500
+const MAX_TASK_POINTS = 500
 export const MOST_TRAIL_PLACES = 12
 export const MOST_QUIZ_QUESTIONS = 10
 export const QUIZ_OPTIONS = { min: 2, max: 4 }
@@ -37,7 +37,7 @@ export const taskContentSchema = z
     titleEn: optionalText(80),
     description: optionalText(400),
     descriptionEn: optionalText(400),
-    reward: z.number().int().min(1).max(MOST_TASK_POINTS),
+    reward: z.number().int().min(1).max(MAX_TASK_POINTS),
     active: z.boolean().default(true),
     placeIds: z.array(idSchema.toLowerCase()).max(MOST_TRAIL_PLACES).default([]),
     /** Null when either kind of request counts. */

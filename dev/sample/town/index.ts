@@ -7,7 +7,7 @@ import { layOutStreets, liesOn } from "./side-streets.ts"
 import { streetName } from "./street-names.ts"
 
 /** Ways that meet have exactly the same point, and together they form one connected network. */
-export type SketchedWay = { name: string; kind: "avenue" | "street" | "ferry"; points: Point[] }
+type SketchedWay = { name: string; kind: "avenue" | "street" | "ferry"; points: Point[] }
 
 type Sketch = { ways: SketchedWay[]; builtUp: Spot[][]; greens: Spot[][] }
 

@@ -14,7 +14,7 @@ const SILENT_SINCE = sql`now() - interval '30 seconds'`
 /** After a database outage everyone looks silent, so the others get time to speak up first. */
 const HEARTBEATS_BEFORE_JUDGING = 3
 
-export const reportAlive = async (db: Database, runnerIds: string[]): Promise<void> => {
+const recordHeartbeat = async (db: Database, runnerIds: string[]): Promise<void> => {
   if (runnerIds.length === 0) return
   await db
     .insert(jobRunners)
@@ -36,7 +36,7 @@ export const startRecovery = ({ db, log }: Deps, runnerIds: ReadonlySet<string>)
   let heartbeatsInARow = 0
   return repeat(log, "job recovery", HEARTBEAT, async () => {
     try {
-      await reportAlive(db, [...runnerIds])
+      await recordHeartbeat(db, [...runnerIds])
     } catch (error) {
       heartbeatsInARow = 0
       throw error

@@ -14,7 +14,7 @@ const newInviteCode = (): string =>
     INVITE_ALPHABET.charAt(randomInt(INVITE_ALPHABET.length)),
   ).join("")
 
-export const findAccount = async (db: Queries, address: Address): Promise<UserRow | undefined> => {
+const findAccount = async (db: Queries, address: Address): Promise<UserRow | undefined> => {
   const [user] = await db.select().from(users).where(eq(users[address.kind], address.value))
   return user
 }

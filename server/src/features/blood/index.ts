@@ -9,7 +9,6 @@ import { eraseOldContacts } from "./forget.ts"
 import { listedHospitals } from "./hospitals.ts"
 
 export { closeBloodActivity, forgetDonor } from "./forget.ts"
-export { listOpenBloodRequests } from "./read.ts"
 
 export const blood: Feature = {
   endpoints: [...donorEndpoints, ...requesterEndpoints, ...staffEndpoints],

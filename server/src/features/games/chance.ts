@@ -5,7 +5,7 @@ import { DAY, type Day } from "@meydan/contracts"
 export type Chance = (below: number) => number
 
 /** A hash that only this town's servers can compute, in base64url. */
-export type Secret = (value: string) => string
+type Secret = (value: string) => string
 
 /** What a game is dealt from. Everyone gets the same daily round, and a practice of their own. */
 export type Deal = { secret: Secret; today: Day; practice: boolean }

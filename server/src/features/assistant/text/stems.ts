@@ -16,7 +16,7 @@ const UNVOICED: Record<string, string> = { g: "k", b: "p", d: "t" }
  * of. Two words match if they share one. A stemmer that picks a single stem cannot do this without
  * a dictionary: Snowball turns "kalesi" into "kales", which does not match "kale".
  */
-export const listStems = (word: string, minLength: number): string[] => {
+const listStems = (word: string, minLength: number): string[] => {
   const stems = [word]
   const shortestLength = Math.max(minLength, word.length - MAX_SUFFIX_LENGTH)
   for (let length = word.length - 1; length >= shortestLength; length -= 1) {

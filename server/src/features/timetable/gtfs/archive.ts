@@ -10,7 +10,7 @@ import { OperatorError, rootCause } from "../../../core/errors.ts"
 import type { ImportReport } from "./report.ts"
 
 /** Gives a row's cell by its column's name, trimmed, or "" where there is none. */
-export type Row = (column: string) => string
+type Row = (column: string) => string
 
 export type Archive = {
   report: ImportReport
