@@ -3,7 +3,8 @@ import { describe, expect, test } from "vitest"
 import { parseDateTime } from "../../server/src/tables/date-time.ts"
 import { CellError, readTable } from "../../server/src/tables/read-table.ts"
 import { holds } from "../support/property.ts"
-import { createDateCell, writeCsv, writeTemporaryFile, writeXlsx } from "../support/table-files.ts"
+import { createDateCell, writeCsv, writeXlsx } from "../support/table-files.ts"
+import { writeTemporaryFile } from "../support/temporary-file.ts"
 
 const SCHEMA = {
   headers: { name: ["İsim", "name"], date: ["Tarih"], note: ["Açıklama"] },
@@ -124,7 +125,7 @@ describe("readTable on CSV", () => {
     ["Windows-1254", Buffer.from("name;Tarih\nI\xfe\xfdk;16.08.2026", "latin1")],
     ["UTF-16", Buffer.from("\ufeffname;Tarih\nIşık;16.08.2026", "utf16le")],
   ])("rejects %s text with how to save it", async (_encoding, bytes) => {
-    const path = writeTemporaryFile(bytes, "csv")
+    const path = writeTemporaryFile("table.csv", bytes)
     await expect(readRows(path)).rejects.toThrow(/not UTF-8.*Save As.*CSV UTF-8/)
   })
 
@@ -161,6 +162,8 @@ describe("readTable on XLSX", () => {
   })
 
   test("rejects a corrupt workbook", async () => {
-    await expect(readRows(writeTemporaryFile("İsim;Tarih", "xlsx"))).rejects.toThrow("Cannot read")
+    await expect(readRows(writeTemporaryFile("table.xlsx", "İsim;Tarih"))).rejects.toThrow(
+      "Cannot read",
+    )
   })
 })

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, SECOND } from "@meydan/contracts"
+import { getLongitudeScale, METRES_PER_DEGREE, SECOND } from "@meydan/contracts"
 import { timeInZone } from "../../server/src/core/town.ts"
 import { createModelStore, createTracker } from "../../server/src/features/predictions/index.ts"
 import { readGtfs } from "../../server/src/features/timetable/index.ts"
@@ -46,7 +46,7 @@ export const samplePath = (path, spacingMetres) => {
 
 export const toPoint = (position) => {
   const [x, y] = parsePosition(position)
-  const metresPerDegreeLng = METRES_PER_DEGREE * Math.cos((40 * Math.PI) / 180)
+  const metresPerDegreeLng = METRES_PER_DEGREE * getLongitudeScale(40)
   return { lat: 40 + y / METRES_PER_DEGREE, lng: 26 + x / metresPerDegreeLng }
 }
 

@@ -1,21 +1,8 @@
-import { randomUUID } from "node:crypto"
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs"
-import { tmpdir } from "node:os"
-import { join } from "node:path"
 import { DAY } from "@meydan/contracts"
 import { strToU8, zipSync } from "fflate"
-import { onTestFinished } from "vitest"
+import { writeTemporaryFile } from "./temporary-file.ts"
 
-/** Writes a file that is deleted when the current test ends, and returns its path. */
-export const writeTemporaryFile = (content, extension) => {
-  const directory = mkdtempSync(join(tmpdir(), "meydan-table-"))
-  onTestFinished(() => rmSync(directory, { recursive: true }))
-  const path = join(directory, `${randomUUID()}.${extension}`)
-  writeFileSync(path, content)
-  return path
-}
-
-export const writeCsv = (...lines) => writeTemporaryFile(lines.join("\n"), "csv")
+export const writeCsv = (...lines) => writeTemporaryFile("table.csv", lines.join("\n"))
 
 const EXCEL_EPOCH_DAY = "1899-12-30"
 
@@ -70,5 +57,5 @@ export const writeXlsx = (rowsBySheet) => {
     ]),
   ]
   const entries = files.map(([path, xml]) => [path, strToU8(xml)])
-  return writeTemporaryFile(zipSync(Object.fromEntries(entries)), "xlsx")
+  return writeTemporaryFile("table.xlsx", zipSync(Object.fromEntries(entries)))
 }

@@ -11,6 +11,9 @@ const RADIANS = Math.PI / 180
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS
 
+/** The length of a degree of longitude at `lat`, as a fraction of a degree of latitude. */
+export const getLongitudeScale = (lat: number): number => Math.cos((lat * Math.PI) / 180)
+
 /** Great-circle distance. */
 export const metresBetween = (a: Point, b: Point): number => {
   const haversine =

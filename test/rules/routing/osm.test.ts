@@ -3,7 +3,8 @@ import { OperatorError } from "../../../server/src/core/errors.ts"
 import { readOsmStreets } from "../../../server/src/features/routing/osm/read.ts"
 import { getStreetKind } from "../../../server/src/features/routing/osm/tags.ts"
 import { encodeOsmPbf, encodeOsmXml } from "../../support/osm.ts"
-import { parsePath, toPoint, writeTemporaryFile } from "../../support/routing.ts"
+import { parsePath, toPoint } from "../../support/routing.ts"
+import { writeTemporaryFile } from "../../support/temporary-file.ts"
 
 const createWay = (tags, path) => ({ tags, points: parsePath(path).map(toPoint) })
 

@@ -6,6 +6,7 @@ import {
   type PrayerTimes,
   type TownTime,
 } from "@meydan/contracts"
+import { clamp } from "../../core/math.ts"
 
 const RADIANS_PER_DEGREE = Math.PI / 180
 const MINUTES_PER_DEGREE = 4
@@ -24,9 +25,6 @@ const sin = (degrees: number): number => Math.sin(degrees * RADIANS_PER_DEGREE)
 const cos = (degrees: number): number => Math.cos(degrees * RADIANS_PER_DEGREE)
 const tan = (degrees: number): number => Math.tan(degrees * RADIANS_PER_DEGREE)
 const toDegrees = (radians: number): number => radians / RADIANS_PER_DEGREE
-
-const clampValue = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value))
 
 const wrapMinutes = (minutes: number): number =>
   ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY
@@ -47,9 +45,7 @@ const computeSolarPosition = (day: Day): { declination: number; equationOfTime: 
 
 /** Rounds minutes since midnight to `HH:mm`, clamped to the same calendar day. */
 const formatMinutes = (minutes: number): string =>
-  new Date(clampValue(Math.round(minutes), 0, MINUTES_PER_DAY - 1) * MINUTE)
-    .toISOString()
-    .slice(11, 16)
+  new Date(clamp(Math.round(minutes), 0, MINUTES_PER_DAY - 1) * MINUTE).toISOString().slice(11, 16)
 
 /** Reproduces Diyanet's published times, which use one solar position for the whole day. */
 export const computePrayerTimes = (day: Day, { lat, lng }: Point, time: TownTime): PrayerTimes => {
@@ -63,7 +59,7 @@ export const computePrayerTimes = (day: Day, { lat, lng }: Point, time: TownTime
     const cosHourAngle =
       (sin(altitude) - sin(lat) * sin(declination)) / (cos(lat) * cos(declination))
     // Above 48° of latitude the summer sun never sinks to -18°. The clamp gives solar midnight.
-    return toDegrees(Math.acos(clampValue(cosHourAngle, -1, 1))) * MINUTES_PER_DEGREE
+    return toDegrees(Math.acos(clamp(cosHourAngle, -1, 1))) * MINUTES_PER_DEGREE
   }
   const noonShadowLength = tan(Math.abs(lat - declination))
   const ikindiAltitude = toDegrees(Math.atan(1 / (IKINDI_SHADOW_FACTOR + noonShadowLength)))

@@ -1,6 +1,3 @@
-export const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value))
-
 /**
  * Binary search for the first item that satisfies `predicate`, which must also hold for every
  * later item. Returns `items.length` if none does.

@@ -1,5 +1,5 @@
 import polyline from "@googlemaps/polyline-codec"
-import { METRES_PER_DEGREE, type Point } from "@meydan/contracts"
+import { getLongitudeScale, METRES_PER_DEGREE, type Point } from "@meydan/contracts"
 import Flatbush from "flatbush"
 import { eachInSlices } from "../../core/slices.ts"
 import { pointAlong, type ShapePoint } from "../timetable/index.ts"
@@ -52,7 +52,7 @@ export const buildSpatialIndex = async <Item>(
   return {
     findWithin: ({ lat, lng }, radiusMetres) => {
       const latRadius = radiusMetres / METRES_PER_DEGREE
-      const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180)
+      const lngRadius = latRadius / getLongitudeScale(lat)
       return toItems(
         tree.search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius),
       )

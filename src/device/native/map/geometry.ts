@@ -1,4 +1,4 @@
-import type { Point } from "@meydan/contracts"
+import { getLongitudeScale, type Point } from "@meydan/contracts"
 import type { MapFocus, MapViewport } from "device/map"
 import type { LatLng, Region } from "react-native-maps"
 
@@ -20,13 +20,10 @@ export const toPoint = ({ latitude, longitude }: LatLng): Point => ({
 /** Degrees of longitude per screen point. */
 const getResolution = (zoom: number): number => 360 / TILE_SIZE / 2 ** zoom
 
-/** Degrees of latitude that span the same screen distance as one degree of longitude. */
-const getLatitudeScale = ({ lat }: Point): number => Math.cos((lat * Math.PI) / 180)
-
 const createRegion = (centre: Point, resolution: number, size: Size): Region => ({
   ...toLatLng(centre),
   longitudeDelta: size.width * resolution,
-  latitudeDelta: size.height * resolution * getLatitudeScale(centre),
+  latitudeDelta: size.height * resolution * getLongitudeScale(centre.lat),
 })
 
 const getRange = (values: number[]): { middle: number; span: number } => {
@@ -42,7 +39,7 @@ const fitPoints = (points: Point[], size: Size): Region => {
   const resolution = Math.max(
     getResolution(MAX_FIT_ZOOM),
     longitudes.span / (size.width - 2 * FIT_MARGIN),
-    latitudes.span / getLatitudeScale(centre) / (size.height - 2 * FIT_MARGIN),
+    latitudes.span / getLongitudeScale(centre.lat) / (size.height - 2 * FIT_MARGIN),
   )
   return createRegion(centre, resolution, size)
 }

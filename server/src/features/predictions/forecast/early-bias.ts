@@ -1,6 +1,6 @@
+import { clamp } from "../../../core/math.ts"
 import type { ModelStore } from "../learning/model-store.ts"
 import { getSmoothedMean, type MeanOptions, updateMean } from "../learning/running-mean.ts"
-import { clamp } from "../math.ts"
 import type { ArrivalEstimate } from "./residual-model.ts"
 
 // Missing a bus is worse than waiting for one, so predictions are biased early by a multiple of

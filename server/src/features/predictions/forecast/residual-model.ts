@@ -1,3 +1,4 @@
+import { clamp } from "../../../core/math.ts"
 import type { ModelStore } from "../learning/model-store.ts"
 import {
   loadRegression,
@@ -5,7 +6,6 @@ import {
   type Sample,
   trainRegression,
 } from "../learning/regression.ts"
-import { clamp } from "../math.ts"
 import { type BasePrediction, getBaseSeconds } from "./base-prediction.ts"
 import type { VehicleFeatures } from "./vehicle-features.ts"
 

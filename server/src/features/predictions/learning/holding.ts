@@ -1,4 +1,4 @@
-import { clamp } from "../math.ts"
+import { clamp } from "../../../core/math.ts"
 import type { ModelStore } from "./model-store.ts"
 import { getSmoothedMean, type MeanOptions, updateMean } from "./running-mean.ts"
 import type { ScheduledSegment, StopKind } from "./scheduled-segments.ts"

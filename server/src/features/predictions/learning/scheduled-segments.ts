@@ -1,5 +1,5 @@
+import { clamp } from "../../../core/math.ts"
 import type { Pattern, Timing } from "../../timetable/index.ts"
-import { clamp } from "../math.ts"
 import { getSegments, type Segment } from "../network/segments.ts"
 
 /** Average speeds including stops. A scheduled speed outside the range is clamped. */

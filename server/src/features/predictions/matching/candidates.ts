@@ -1,6 +1,7 @@
 import { metresBetween, type Point } from "@meydan/contracts"
+import { clamp } from "../../../core/math.ts"
 import type { Pattern } from "../../timetable/index.ts"
-import { clamp, getBearingMismatch } from "../math.ts"
+import { getBearingMismatch } from "../math.ts"
 import { isNearStart } from "../network/pattern-position.ts"
 import { hasShapeGeometry, type Projection, projectOntoShape } from "./projection.ts"
 

@@ -1,6 +1,7 @@
-import { bearingBetween, METRES_PER_DEGREE, type Point } from "@meydan/contracts"
+import { bearingBetween, getLongitudeScale, METRES_PER_DEGREE, type Point } from "@meydan/contracts"
+import { clamp } from "../../../core/math.ts"
 import type { Pattern } from "../../timetable/index.ts"
-import { clamp, findLowerBound } from "../math.ts"
+import { findLowerBound } from "../math.ts"
 
 /** A bus further than this from a shape is off route. */
 const SEARCH_RADIUS_METRES = 300
@@ -18,7 +19,7 @@ export const projectOntoShape = (pattern: Pattern, point: Point): Projection[] =
   const { shape } = pattern
   const hasGeometry = hasShapeGeometry(pattern)
   const shapeLength = shape.at(-1)?.along
-  const metresPerDegreeLng = METRES_PER_DEGREE * Math.cos((point.lat * Math.PI) / 180)
+  const metresPerDegreeLng = METRES_PER_DEGREE * getLongitudeScale(point.lat)
   const projections: Projection[] = []
   let wasDistanceFalling = true
 

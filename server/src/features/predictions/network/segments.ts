@@ -1,5 +1,6 @@
+import { clamp } from "../../../core/math.ts"
 import type { Pattern } from "../../timetable/index.ts"
-import { clamp, findLowerBound } from "../math.ts"
+import { findLowerBound } from "../math.ts"
 import { STOP_RADIUS_METRES } from "./pattern-position.ts"
 
 /** The unit of travel time: the zone around a stop, or the road from there to the next zone. */
