@@ -11,7 +11,7 @@ import { buildBasemap } from "./basemap.ts"
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/
 
 /** What the browser preview needs beyond the API. */
-export const panelRoutes = (deps: Deps, state: PanelState): App => {
+export const createPanelApp = (deps: Deps, state: PanelState): App => {
   const app: App = new Hono()
   app.use(
     cors({

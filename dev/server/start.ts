@@ -9,7 +9,7 @@ import { readSettings, serverSettingsSchema } from "../../server/src/settings.ts
 import type { PanelState } from "../panel-protocol.ts"
 import { movingBuses } from "./moving-buses.ts"
 import { createOutbox } from "./outbox.ts"
-import { panelRoutes } from "./panel-routes.ts"
+import { createPanelApp } from "./panel-routes.ts"
 
 export const DEV_SETTINGS = {
   AUTH_SECRET: "for-development-only-never-for-a-real-town",
@@ -49,7 +49,7 @@ export const startDevServer = async (options: Options): Promise<DevServer> => {
   }
   const buses = movingBuses(deps)
   const server = await startServer(deps, {
-    app: panelRoutes(deps, panel),
+    app: createPanelApp(deps, panel),
     schedules: options.schedules,
   })
   settings.PUBLIC_URL ??= server.url

@@ -5,7 +5,7 @@ import { expect, startTown, test } from "./fixtures.ts"
 import { openPhone } from "./phone.ts"
 import { installTownClock } from "./town-clock.ts"
 
-export const wordsIn = (lang) => {
+export const createTranslator = (lang) => {
   const dir = new URL(`../../src/locales/${lang}/`, import.meta.url)
   const files = readdirSync(dir).filter((file) => file.endsWith(".json"))
   const words = Object.assign(
@@ -49,7 +49,7 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
           ...options,
           open: await linkOn(server),
         })
-        await steps?.(page, wordsIn(lang), server)
+        await steps?.(page, createTranslator(lang), server)
         const looks = [[390, 100], [320, 100], ...(lang === "tr" ? [[320, 200]] : [])]
         for (const [width, text] of looks) {
           await page.setViewportSize({ ...page.viewportSize(), width })

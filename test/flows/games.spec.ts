@@ -1,12 +1,12 @@
 import { expect, test } from "../browser/fixtures.ts"
 import { createGameDriver } from "../browser/games.ts"
-import { wordsIn } from "../browser/scene.ts"
+import { createTranslator } from "../browser/scene.ts"
 import { secretOf, startRound } from "../support/games.ts"
-import { award } from "../support/rewards.ts"
+import { grantPoints } from "../support/rewards.ts"
 
 test.use({ town: { sample: false } })
 
-const t = wordsIn("tr")
+const t = createTranslator("tr")
 
 const openWordRound = async (phone, server, options) => {
   const user = await server.as("resident")
@@ -79,7 +79,7 @@ test("a banner announces a new level", async ({ phone, server }) => {
   const page = await phone({ as: "resident", lang: "en", open: "badges" })
   await expect(page.heading("Newcomer")).toBeVisible()
 
-  await award(server, await server.as("resident"), 100)
+  await grantPoints(server, await server.as("resident"), 100)
   await page.openLink("rewards")
 
   await expect(page.getByTestId("achievement")).toContainText("Neighbour")

@@ -1,5 +1,5 @@
 import { expect, test } from "../browser/fixtures.ts"
-import { award, balanceOf, codeSentTo, publish } from "../support/rewards.ts"
+import { grantPoints, balanceOf, codeSentTo, publish } from "../support/rewards.ts"
 
 test.use({ town: { sample: false } })
 
@@ -56,7 +56,7 @@ test("acceptance check 9: Invite reward", async ({ phone, server }) => {
 test("acceptance check 10: Voucher redemption", async ({ phone, server }) => {
   const campaign = await publish(server, await server.as("merchant"))
   const account = await server.as("resident")
-  await award(server, account, 80)
+  await grantPoints(server, account, 80)
 
   const resident = await phone({ as: "resident", lang: "en", open: "rewards" })
   await row(resident, "20 more for this reward").click()
@@ -64,7 +64,7 @@ test("acceptance check 10: Voucher redemption", async ({ phone, server }) => {
   await expect(resident.text("You do not have enough points. You need 20 more.")).toBeVisible()
   expect(await balanceOf(account)).toBe(80)
 
-  await award(server, account, 40)
+  await grantPoints(server, account, 40)
   await resident.button("Earn points").click()
   await expect(resident.getByTestId("balance")).toHaveText("120")
   await row(resident, "You can afford this reward").click()
@@ -98,7 +98,7 @@ test("a purchase asks again at a new price, survives a lost reply and opens offl
   const merchant = await server.as("merchant")
   const campaign = await publish(server, merchant, { limitPerPerson: 2 })
   const account = await server.as("resident")
-  await award(server, account, 300)
+  await grantPoints(server, account, 300)
 
   const page = await phone({ as: "resident", lang: "en", open: `campaigns/${campaign.id}` })
   await page.button("Redeem").click()

@@ -1,6 +1,6 @@
 import { expect, test } from "../browser/fixtures.ts"
 import { createGameDriver } from "../browser/games.ts"
-import { wordsIn } from "../browser/scene.ts"
+import { createTranslator } from "../browser/scene.ts"
 import { codeSentTo, discrepancies, publish } from "../support/rewards.ts"
 
 test.use({ town: { sample: false } })
@@ -45,7 +45,7 @@ test("the whole loop: invite, check-in, task, three games, voucher, counter", as
   })
 
   await test.step("plays each game", async () => {
-    const driver = createGameDriver(page, wordsIn("en"), server, user.id)
+    const driver = createGameDriver(page, createTranslator("en"), server, user.id)
     await page.openLink("rewards")
     await pressButton("Where Is This?")
     await driver.completePlaceRound((await driver.startRound("place")).places.length)

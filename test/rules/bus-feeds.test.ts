@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { afterAll, describe, expect, test } from "vitest"
-import { busFeedAt, busFeedFor } from "../../server/src/adapters/bus-feed/index.ts"
+import { createBusFeed, busFeedFor } from "../../server/src/adapters/bus-feed/index.ts"
 import { createLog } from "../../server/src/core/log.ts"
 import { NO_FLEET } from "../../server/src/features/buses/intake/fleet.ts"
 import { problemWith } from "../../server/src/features/buses/live/feed-state.ts"
@@ -28,7 +28,7 @@ const readJson = async (answer, mapping) => {
   const file = join(folder, "mapping.json")
   writeFileSync(file, JSON.stringify({ vehicleId: "plaka", lat: "X", lng: "Y", ...mapping }))
   source.answer = typeof answer === "string" ? answer : JSON.stringify(answer)
-  return await busFeedAt(source.url, file, deps).read(signal)
+  return await createBusFeed(source.url, file, deps).read(signal)
 }
 
 describe("a JSON feed", () => {
@@ -94,7 +94,7 @@ test("a login in the feed's address is sent as Basic authentication", async () =
     login = request.headers.authorization
     response.end(realtimeFeed([]))
   }
-  await busFeedAt(source.url.replace("//", "//town:p%40ss@")).read(signal)
+  await createBusFeed(source.url.replace("//", "//town:p%40ss@")).read(signal)
   expect(login).toBe(`Basic ${btoa("town:p@ss")}`)
 })
 

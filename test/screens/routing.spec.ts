@@ -11,7 +11,7 @@ const getPlaceLink = (name) => async (server) => {
 
 const getStopLink = (name) => async (server) => {
   const { body: stops } = await server.guest().get("/stops")
-  const stop = stops.find((each) => each.name.includes(name))
+  const stop = stops.find((candidate) => candidate.name.includes(name))
   return `route?from=40.1560,26.4150&to=${stop.lat},${stop.lng}&name=${stop.name}`
 }
 

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "@meydan/contracts"
-import { saveLearning } from "../../server/src/features/buses/start.ts"
+import { savePredictorState } from "../../server/src/features/buses/start.ts"
 import { advanceAndPoll } from "../browser/buses.ts"
 import { scene } from "../browser/scene.ts"
 
@@ -28,7 +28,7 @@ const recordAccuracy = async (server) => {
   for (let elapsedMs = 0; elapsedMs < 25 * MINUTE; elapsedMs += stepMs) {
     await advanceAndPoll(stepMs, server)
   }
-  await saveLearning(server.deps)
+  await savePredictorState(server.deps)
   return "staff/feed-health"
 }
 

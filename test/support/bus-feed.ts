@@ -2,7 +2,7 @@ import { SECOND, shiftDay } from "@meydan/contracts"
 import bindings from "gtfs-realtime-bindings"
 import { afterAll, beforeEach } from "vitest"
 import { serveLocally } from "../../dev/local-http.ts"
-import { busFeedAt } from "../../server/src/adapters/bus-feed/index.ts"
+import { createBusFeed } from "../../server/src/adapters/bus-feed/index.ts"
 import { pollBuses } from "../../server/src/features/buses/index.ts"
 import { readGtfs, replaceTimetable } from "../../server/src/features/timetable/index.ts"
 import { busTown, spot } from "./bus-town.ts"
@@ -41,7 +41,7 @@ export const busSuite = () => {
   const town = { day: "2026-03-16" }
   const server = suiteServer(async () => {
     town.feed = await localFeed()
-    return { ports: { vehicleFeed: busFeedAt(town.feed.url) } }
+    return { ports: { vehicleFeed: createBusFeed(town.feed.url) } }
   })
   afterAll(() => town.feed.stop())
   beforeEach(async () => {

@@ -6,7 +6,7 @@ import { awardPoints } from "../../server/src/features/points/index.ts"
 import { closeMerchant } from "../../server/src/features/shops/index.ts"
 
 /** Pays through the ledger, as a finished task does unless `entry` says otherwise. */
-export const award = ({ deps }, user, amount, entry = {}) =>
+export const grantPoints = ({ deps }, user, amount, entry = {}) =>
   deps.db.transaction((tx) =>
     awardPoints(deps, tx, {
       userId: user.id,
@@ -20,7 +20,7 @@ export const award = ({ deps }, user, amount, entry = {}) =>
 
 export const userWith = async (server, points, columns) => {
   const user = await server.user(columns)
-  await award(server, user, points)
+  await grantPoints(server, user, points)
   return user
 }
 

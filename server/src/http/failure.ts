@@ -2,7 +2,7 @@ import { describeError, errorTable } from "@meydan/contracts"
 import { AppError, rootCause } from "../core/errors.ts"
 import type { Log } from "../core/log.ts"
 import type { HttpContext } from "./endpoint.ts"
-import { languageOf } from "./input.ts"
+import { getRequestLanguage } from "./input.ts"
 
 /** PostgreSQL's codes for a lost connection, a shutdown and a lack of resources, then Node's. */
 const OUTAGE_CODE = /^(08|57P|53|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/
@@ -23,6 +23,6 @@ export const answerFailure = (log: Log, error: unknown, c: HttpContext): Respons
   }
   if (details?.retryAfterSeconds) c.header("Retry-After", String(details.retryAfterSeconds))
   c.header("Cache-Control", "no-store")
-  const message = describeError(code, languageOf(c), details)
+  const message = describeError(code, getRequestLanguage(c), details)
   return c.json({ error: { code, message, details } }, errorTable[code].status)
 }

@@ -4,7 +4,7 @@ import type { z } from "zod"
 import { AppError } from "../core/errors.ts"
 import type { HttpContext } from "./endpoint.ts"
 
-export const languageOf = (c: HttpContext): Language => {
+export const getRequestLanguage = (c: HttpContext): Language => {
   // The app sends exactly "tr" or "en", which needs no negotiation.
   const header = c.env.incoming.headers["accept-language"] ?? "tr"
   if (header === "tr" || header === "en") return header

@@ -3,7 +3,7 @@ import { bodyLimit } from "hono/body-limit"
 import type { Deps } from "../core/deps.ts"
 import { AppError } from "../core/errors.ts"
 import type { Access, Call, Caller, Endpoint, HttpContext, HttpEnv } from "./endpoint.ts"
-import { checked, languageOf, readJson } from "./input.ts"
+import { checked, getRequestLanguage, readJson } from "./input.ts"
 
 const KILOBYTE = 1024
 const MAX_JSON_BYTES = 256 * KILOBYTE
@@ -56,7 +56,7 @@ export const mountEndpoints = (
   }
 
   const buildCall = (spec: Endpoint, c: HttpContext, caller: Caller | undefined): Call => {
-    const language = languageOf(c)
+    const language = getRequestLanguage(c)
     return {
       deps,
       c,

@@ -4,7 +4,7 @@ import { openNeed } from "../../support/blood.ts"
 import { startRound } from "../../support/games.ts"
 import { httpClient } from "../../support/http.ts"
 import { fileRequest, moveRequest } from "../../support/requests.ts"
-import { askForCode, award, buy, openShop, redeem } from "../../support/rewards.ts"
+import { askForCode, grantPoints, buy, openShop, redeem } from "../../support/rewards.ts"
 import { suiteServer } from "../../support/suite.ts"
 import { dumpTables, findTablesContaining } from "../../support/tables.ts"
 
@@ -43,7 +43,7 @@ const earnPoints = async () => {
   await user.post(`/tasks/${quiz.id}/answers`, { question: 0, option: 0 })
   await (await startRound(server, user, "line")).win()
   await signIn("invitee@example.org", user.inviteCode)
-  await award(server, user, 200)
+  await grantPoints(server, user, 200)
 }
 
 const buyVouchers = async () => {

@@ -1,6 +1,6 @@
 import { MINUTE, shiftDay } from "@meydan/contracts"
 import { describe, expect, test } from "vitest"
-import { nextBusesAt } from "../../../server/src/features/buses/index.ts"
+import { findStopBoards } from "../../../server/src/features/buses/index.ts"
 import { busSuite, FeedMessage, stretch } from "../../support/bus-feed.ts"
 import { busTown, spot } from "../../support/bus-town.ts"
 
@@ -43,7 +43,7 @@ describe("by the timetable", () => {
       { name: "Çarşı", towards: "Belediye", lineIds: ["70003"] },
     ])
     expect(boards[1].arrivals).toEqual(await arrivals("E1"))
-    expect(nextBusesAt(server.deps, "CARSI")).toEqual(boards.toReversed())
+    expect(findStopBoards(server.deps, "CARSI")).toEqual(boards.toReversed())
     expect((await town.get("/stops/removed/arrivals")).status).toBe(404)
   })
 

@@ -5,7 +5,7 @@ import { describe, expect, onTestFinished, test } from "vitest"
 import { runAdmin, spawnServer } from "../../../dev/processes.ts"
 import { startDevServer } from "../../../dev/server/start.ts"
 import { pollBuses } from "../../../server/src/features/buses/index.ts"
-import { saveLearning } from "../../../server/src/features/buses/start.ts"
+import { savePredictorState } from "../../../server/src/features/buses/start.ts"
 import { refreshTimetable } from "../../../server/src/features/timetable/index.ts"
 import { busEntity, busSuite, realtimeFeed } from "../../support/bus-feed.ts"
 import { busTown, spot } from "../../support/bus-town.ts"
@@ -48,11 +48,11 @@ describe("with other processes", () => {
     })
 
   test("a pass that two servers see is learned once, and outlasts an import and a restart", async () => {
-    const stored = async () => ({
+    const readStoredState = async () => ({
       records: await server.query(`select key, "values" from bus_model_records order by key`),
       accuracy: await server.query("select * from bus_accuracy"),
     })
-    const minutesToHospital = async ({ url, deps }) => {
+    const getMinutesToHospital = async ({ url, deps }) => {
       await town.show(town.bus("18", spot(150), { routeId: "Ç3", bearing: 90 }))
       await pollBuses(deps)
       const { body } = await httpClient(url).get("/stops/E3/arrivals")
@@ -66,19 +66,19 @@ describe("with other processes", () => {
       await pollBuses(second.deps)
       server.clock.advance(MINUTE)
     }
-    await saveLearning(server.deps)
-    const byOne = await stored()
+    await savePredictorState(server.deps)
+    const singleServerState = await readStoredState()
     await second.stop()
-    expect(await stored()).toEqual(byOne)
+    expect(await readStoredState()).toEqual(singleServerState)
 
     await town.load(busTown())
     const restarted = await startAnother()
-    const trainedMinutes = await minutesToHospital(restarted)
+    const trainedMinutes = await getMinutesToHospital(restarted)
     await restarted.stop()
     await server.query("delete from bus_model_records")
-    const untaught = await startAnother()
-    onTestFinished(untaught.stop)
-    expect(trainedMinutes).toBeGreaterThan((await minutesToHospital(untaught)) + 0.25)
+    const untrained = await startAnother()
+    onTestFinished(untrained.stop)
+    expect(trainedMinutes).toBeGreaterThan((await getMinutesToHospital(untrained)) + 0.25)
   })
 
   test(

@@ -1,6 +1,6 @@
 import { DAY, shiftDay } from "@meydan/contracts"
 import { beforeEach, describe, expect, test } from "vitest"
-import { saveLearning } from "../../../server/src/features/buses/start.ts"
+import { savePredictorState } from "../../../server/src/features/buses/start.ts"
 import { busSuite, FeedMessage, stretch } from "../../support/bus-feed.ts"
 import { busTown, spot } from "../../support/bus-town.ts"
 import { inParallel } from "../../support/http.ts"
@@ -91,11 +91,11 @@ describe("feed health", () => {
 
   test("accuracy comes from the passes that follow predictions, and covers a week", async () => {
     await town.drive(stretch(0, 2400), { tripId: "east-10:00" })
-    await saveLearning(server.deps)
+    await savePredictorState(server.deps)
     const { accuracy } = (await staff.get("/buses/health")).body
     expect(accuracy.checked).toBeGreaterThan(10)
     expect(accuracy.score).toBeGreaterThan(90)
-    await saveLearning(server.deps)
+    await savePredictorState(server.deps)
     expect((await staff.get("/buses/health")).body.accuracy).toEqual(accuracy)
     server.clock.advance(8 * DAY)
     expect((await staff.get("/buses/health")).body.accuracy).toBeNull()

@@ -3,7 +3,7 @@ import { spawnServer } from "../../../dev/processes.ts"
 import { testClock } from "../../support/clock.ts"
 import { startRound, winningMoves } from "../../support/games.ts"
 import { inParallel } from "../../support/http.ts"
-import { award, balanceOf } from "../../support/rewards.ts"
+import { grantPoints, balanceOf } from "../../support/rewards.ts"
 import { startSmtpServer } from "../../support/smtp.ts"
 import { suiteServer } from "../../support/suite.ts"
 import { townFolder } from "../../support/town-folder.ts"
@@ -28,7 +28,7 @@ afterAll(() => Promise.all([second?.stop(), smtp?.stop()]))
 it("pays exactly up to the cap when games end at once in two processes", async () => {
   await inParallel(6, async () => {
     const user = await server.user()
-    await award(server, user, 30, { reason: "game" })
+    await grantPoints(server, user, 30, { reason: "game" })
     const rounds = [await startRound(server, user, "word"), await startRound(server, user, "line")]
 
     const replies = await Promise.all(

@@ -2,7 +2,7 @@ import { DAY } from "@meydan/contracts"
 import { describe, expect, test } from "vitest"
 import { runAdmin } from "../../../dev/processes.ts"
 import { inParallel } from "../../support/http.ts"
-import { award, balanceOf, buy, openShop, redeem, userWith } from "../../support/rewards.ts"
+import { grantPoints, balanceOf, buy, openShop, redeem, userWith } from "../../support/rewards.ts"
 import { suiteServer } from "../../support/suite.ts"
 
 const server = suiteServer()
@@ -11,7 +11,7 @@ const standingOf = async (user) => (await user.get("/points/standing")).body
 describe("the ledger", () => {
   test("pays one cause once, however many calls race", async () => {
     const user = await server.user()
-    const paid = await inParallel(8, () => award(server, user, 20, { cause: "castle" }))
+    const paid = await inParallel(8, () => grantPoints(server, user, 20, { cause: "castle" }))
     expect(paid.filter(Boolean)).toEqual([20])
     expect(await balanceOf(user)).toBe(20)
   })
@@ -46,7 +46,7 @@ describe("the ledger", () => {
   test("pays games up to 50 a day, in part at the cap, and afresh from the town's midnight", async () => {
     server.clock.set("2026-03-20T23:59:59+03:00")
     const user = await userWith(server, 500)
-    const play = (amount) => award(server, user, amount, { reason: "game" })
+    const play = (amount) => grantPoints(server, user, amount, { reason: "game" })
     expect((await inParallel(4, () => play(20))).toSorted()).toEqual([0, 10, 20, 20])
     expect((await standingOf(user)).gamePointsToday).toBe(50)
     server.clock.advance(1000)
@@ -68,13 +68,13 @@ describe("standing", () => {
 
   test("a streak counts days in a row, a lost game included, and restarts after a gap", async () => {
     const user = await userWith(server, 20)
-    await award(server, user, 20)
+    await grantPoints(server, user, 20)
     server.clock.advance(DAY)
-    await award(server, user, 0, { reason: "game" })
+    await grantPoints(server, user, 0, { reason: "game" })
     expect((await standingOf(user)).streak).toEqual({ days: 2, longest: 2, countedToday: true })
     server.clock.advance(2 * DAY)
     expect((await standingOf(user)).streak).toEqual({ days: 0, longest: 2, countedToday: false })
-    await award(server, user, 20)
+    await grantPoints(server, user, 20)
     expect((await standingOf(user)).streak).toEqual({ days: 1, longest: 2, countedToday: true })
   })
 })

@@ -6,7 +6,7 @@ import { readCampaign } from "../../../server/src/features/shops/campaigns/read.
 import { holds } from "../../support/property.ts"
 import {
   askForCode,
-  award,
+  grantPoints,
   balanceOf,
   buy,
   campaignDraft,
@@ -74,7 +74,7 @@ const openWorld = async (balances, allTerms) => {
 
   const actions = {
     earn: ({ user, amount, reason, cause }) =>
-      award(server, users[user], amount, { reason, cause }),
+      grantPoints(server, users[user], amount, { reason, cause }),
     invite: async ({ user }) => {
       const verification = { ...(await askForCode(server)), inviteCode: users[user].inviteCode }
       return (await server.guest().post("/auth/verify", verification)).body.user.points

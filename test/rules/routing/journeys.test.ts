@@ -51,14 +51,14 @@ const buildQuery = ({ patterns, access, egress, transfers = [], deadline = 10_00
 
 const createPattern = (stops, ...trips) => ({ calls: stops.map((stop) => ({ stop })), trips })
 
-const search = (scenario) => findJourneys(buildQuery(scenario))
+const searchJourneys = (scenario) => findJourneys(buildQuery(scenario))
 
 describe("findJourneys", () => {
   test("takes a later trip that overtakes an earlier one", () => {
     const patterns = [
       createPattern([0, 1], { start: 100, hopSeconds: 900 }, { start: 200, hopSeconds: 300 }),
     ]
-    expect(search({ patterns, access: [[0, 0]], egress: [[1, 0]] })).toMatchObject([
+    expect(searchJourneys({ patterns, access: [[0, 0]], egress: [[1, 0]] })).toMatchObject([
       { arrivalTime: 500 },
     ])
   })
@@ -70,7 +70,7 @@ describe("findJourneys", () => {
       [1, 30],
       [2, 300],
     ]
-    expect(search({ patterns, access, egress: [[3, 0]] })).toMatchObject([
+    expect(searchJourneys({ patterns, access, egress: [[3, 0]] })).toMatchObject([
       { departureTime: 690, rides: [{ boardIndex: 1 }] },
     ])
   })
@@ -83,7 +83,7 @@ describe("findJourneys", () => {
       createPattern([0, 1], { start: 0, hopSeconds: 300 }),
       createPattern([1, 2], { start: 300 + spareSeconds, hopSeconds: 300 }),
     ]
-    expect(search({ patterns, access: [[0, 0]], egress: [[2, 0]] })).toHaveLength(expected)
+    expect(searchJourneys({ patterns, access: [[0, 0]], egress: [[2, 0]] })).toHaveLength(expected)
   })
 
   test("lists a slower direct journey after a faster one with a transfer", () => {
@@ -92,7 +92,7 @@ describe("findJourneys", () => {
       createPattern([0, 1], { start: 0, hopSeconds: 300 }),
       createPattern([1, 2], { start: 400, hopSeconds: 300 }),
     ]
-    expect(search({ patterns, access: [[0, 0]], egress: [[2, 0]] })).toMatchObject([
+    expect(searchJourneys({ patterns, access: [[0, 0]], egress: [[2, 0]] })).toMatchObject([
       { arrivalTime: 700, rides: { length: 2 } },
       { arrivalTime: 2000, rides: { length: 1 } },
     ])
@@ -101,17 +101,17 @@ describe("findJourneys", () => {
 
 describe("on random timetables", { timeout: 60_000 }, () => {
   const stop = fc.nat(STOPS.length - 1)
-  const seconds = (maxMinutes) => fc.nat(maxMinutes).map((minutes) => minutes * 60)
+  const createSecondsArbitrary = (maxMinutes) => fc.nat(maxMinutes).map((minutes) => minutes * 60)
   const usuallyTrue = fc.nat(9).map((value) => value !== 5)
   const trip = fc
     .record({
-      start: seconds(90),
+      start: createSecondsArbitrary(90),
       isAfterMidnight: fc.boolean(),
-      hopSeconds: seconds(8),
-      dwellSeconds: seconds(1),
+      hopSeconds: createSecondsArbitrary(8),
+      dwellSeconds: createSecondsArbitrary(1),
       serviceId: fc.constantFrom("daily", "daily", "daily", "today", "never"),
     })
-    .map((each) => ({ ...each, start: each.start + (each.isAfterMidnight ? DAY_SECONDS : 0) }))
+    .map((trip) => ({ ...trip, start: trip.start + (trip.isAfterMidnight ? DAY_SECONDS : 0) }))
   const pattern = fc.record({
     calls: fc.array(fc.record({ stop, boards: usuallyTrue, alights: usuallyTrue }), {
       minLength: 2,
@@ -119,7 +119,7 @@ describe("on random timetables", { timeout: 60_000 }, () => {
     }),
     trips: fc.array(trip, { minLength: 3, maxLength: 8 }),
   })
-  const walks = fc.uniqueArray(fc.tuple(stop, seconds(10)), {
+  const walks = fc.uniqueArray(fc.tuple(stop, createSecondsArbitrary(10)), {
     minLength: 1,
     maxLength: 2,
     selector: ([walkStop]) => walkStop,
@@ -130,8 +130,8 @@ describe("on random timetables", { timeout: 60_000 }, () => {
         patterns: fc.array(pattern, { minLength: 6, maxLength: 12 }),
         access: walks,
         egress: walks,
-        transfers: fc.array(fc.tuple(stop, stop, seconds(5)), { maxLength: 5 }),
-        deadline: seconds(120).map((value) => value + 1800),
+        transfers: fc.array(fc.tuple(stop, stop, createSecondsArbitrary(5)), { maxLength: 5 }),
+        deadline: createSecondsArbitrary(120).map((value) => value + 1800),
       }),
     )
     .map(buildQuery)

@@ -148,7 +148,7 @@ test("A* and the one-to-many search agree on random street networks", async () =
   await holds(
     fc.asyncProperty(ways, position, position, async (randomWays, from, to) => {
       const streets = await buildStreets(randomWays)
-      const [origin, target] = [from, to].map((each) => snapPoint(streets, toPoint(each)))
+      const [origin, target] = [from, to].map((position) => snapPoint(streets, toPoint(position)))
       const [{ metres }] = measureWalks(streets.graph, origin, [target], Infinity)
       const walk = findWalk(streets, from, to)
       // Each step's distance is rounded to a metre.

@@ -4,7 +4,7 @@ import { gtfsRealtimeFeed, withTripUpdates } from "./gtfs-realtime.ts"
 import { createMappedJsonFeed } from "./mapped-json.ts"
 
 /** JSON when there is a mapping file, and GTFS-Realtime otherwise. */
-export const busFeedAt = (
+export const createBusFeed = (
   address: string,
   mappingPath: string | undefined,
   deps: Pick<Deps, "town" | "clock">,
@@ -18,6 +18,6 @@ export const busFeedFor = (
   deps: Pick<Deps, "town" | "clock" | "log">,
 ): VehicleFeed | undefined => {
   if (!BUS_FEED_URL) return undefined
-  const feed = busFeedAt(BUS_FEED_URL, BUS_FEED_MAPPING, deps)
+  const feed = createBusFeed(BUS_FEED_URL, BUS_FEED_MAPPING, deps)
   return BUS_TRIP_UPDATES_URL ? withTripUpdates(feed, BUS_TRIP_UPDATES_URL, deps.log) : feed
 }

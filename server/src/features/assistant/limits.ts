@@ -67,8 +67,8 @@ export const refundCancelledQuestion = async (
 
 /** Counts one new thread or throws a 429. */
 export const chargeThread = async (deps: Deps, tx: Transaction, owner: Owner): Promise<void> => {
-  const charge = (name: string, limit: number): Promise<unknown> =>
+  const chargeQuota = (name: string, limit: number): Promise<unknown> =>
     requireQuota(tx, deps.clock.now(), buildDailyQuota(deps, name, limit))
-  await charge(`threads:${getOwnerKey(deps, owner)}`, THREADS_PER_OWNER)
-  if (owner.kind === "guest") await charge(`ip-threads:${owner.ipHash}`, GUEST_THREADS_PER_IP)
+  await chargeQuota(`threads:${getOwnerKey(deps, owner)}`, THREADS_PER_OWNER)
+  if (owner.kind === "guest") await chargeQuota(`ip-threads:${owner.ipHash}`, GUEST_THREADS_PER_IP)
 }

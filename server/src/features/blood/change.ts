@@ -6,7 +6,7 @@ import type { Caller } from "../../http/endpoint.ts"
 import { keepNotificationsUntil, notify } from "../notifications/index.ts"
 import { askStaffToCheck, retractNews } from "./ask-staff.ts"
 import { checkedFields } from "./fields.ts"
-import { placeHospital } from "./hospitals.ts"
+import { resolveHospital } from "./hospitals.ts"
 import { holdOn, topicOf } from "./messages.ts"
 import { isSameNeed } from "./rules.ts"
 import { comingTo, lockOwnRequest, requireUnfinished, updateRequest } from "./store.ts"
@@ -55,7 +55,7 @@ export const changeRequest = (
       units: wanted.units,
       revision: asItWas.revision + 1,
       ...checkedFields(deps, wanted, language),
-      ...(!sameNeed && (await placeHospital(deps, tx, wanted.hospital))),
+      ...(!sameNeed && (await resolveHospital(deps, tx, wanted.hospital))),
     })
     if (!sameNeed) return sendBackToStaff(deps, tx, caller, asItWas)
     await keepNotificationsUntil(deps, tx, topicOf(request), request.deadline)

@@ -17,18 +17,18 @@ const byFoldedName = perServer(
 export const findListedHospital = (deps: Deps, name: string): Hospital | undefined =>
   byFoldedName(deps).get(fold(name))
 
-/** A typed name in the list's spelling, with the pin that staff last gave that name. */
-export const placeHospital = async (
+/** Returns `typedName` in the hospital list's spelling, with the last pin stored for that name. */
+export const resolveHospital = async (
   deps: Deps,
   db: Queries,
-  typed: string,
+  typedName: string,
 ): Promise<{ hospital: string; pin: Point | null }> => {
-  const hospital = findListedHospital(deps, typed)?.name ?? redactPhoneNumbers(typed)
-  const [earlier] = await db
+  const hospital = findListedHospital(deps, typedName)?.name ?? redactPhoneNumbers(typedName)
+  const [previous] = await db
     .select({ pin: bloodRequests.pin })
     .from(bloodRequests)
     .where(and(eq(bloodRequests.hospital, hospital), isNotNull(bloodRequests.pin)))
     .orderBy(desc(bloodRequests.createdAt))
     .limit(1)
-  return { hospital, pin: earlier?.pin ?? null }
+  return { hospital, pin: previous?.pin ?? null }
 }

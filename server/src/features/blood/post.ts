@@ -7,7 +7,7 @@ import { type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { askStaffToCheck } from "./ask-staff.ts"
 import { checkedFields } from "./fields.ts"
-import { placeHospital } from "./hospitals.ts"
+import { resolveHospital } from "./hospitals.ts"
 import { isRepeat, UNFINISHED_PER_USER } from "./rules.ts"
 import { unfinishedAt } from "./store.ts"
 
@@ -22,7 +22,7 @@ export const postRequest = (
     const posting = {
       ...input,
       ...checkedFields(deps, input, language),
-      ...(await placeHospital(deps, tx, input.hospital)),
+      ...(await resolveHospital(deps, tx, input.hospital)),
     }
 
     await takeTurn(tx, `blood-requests:${caller.id}`)

@@ -105,7 +105,7 @@ export const createManagedPresenter: Presenter<ManagedBloodRequest> = async (
   })
 }
 
-export const presentManaged = async (
+export const toManagedRequest = async (
   deps: Deps,
   caller: Caller | undefined,
   request: BloodRequestRow,

@@ -1,5 +1,5 @@
 import { freshnessOf, SECOND } from "@meydan/contracts"
-import { busFeedAt } from "../../adapters/bus-feed/index.ts"
+import { createBusFeed } from "../../adapters/bus-feed/index.ts"
 import type { BaseDeps } from "../../core/deps.ts"
 import { OperatorError, rootCause } from "../../core/errors.ts"
 import type { Feature } from "../../core/feature.ts"
@@ -8,7 +8,7 @@ import { productionSettingsSchema, readEnvironment, readSettings } from "../../s
 import { NO_TIMETABLE, refreshTimetable, type Timetable } from "../timetable/index.ts"
 import { readInTime } from "./intake/poller.ts"
 import {
-  cleanReading,
+  sanitizeReading,
   isFromTheFuture,
   isPlausible,
   type Sightings,
@@ -59,7 +59,11 @@ const tryFeed = async (deps: BaseDeps, feed: VehicleFeed): Promise<void> => {
     throw new OperatorError(`Cannot read the feed: ${rootCause(error).message}`)
   })
   const now = deps.clock.now().getTime()
-  const { sightings, dropped } = await cleanReading(reading, { timetable, now, before: new Map() })
+  const { sightings, dropped } = await sanitizeReading(reading, {
+    timetable,
+    now,
+    before: new Map(),
+  })
 
   console.log(`Buses understood: ${sightings.size}. Entries dropped: ${dropped}.`)
   const rows = [...sightings.values()].slice(0, BUSES_PRINTED).map((bus) => ({
@@ -81,7 +85,7 @@ export const commands: Feature["commands"] = (admin, withDeps) => {
       withDeps((deps) => {
         const given = url ? { BUS_FEED_URL: url, BUS_FEED_MAPPING: mapping } : readEnvironment()
         const settings = readSettings(feedSettingsSchema, given)
-        return tryFeed(deps, busFeedAt(settings.BUS_FEED_URL, settings.BUS_FEED_MAPPING, deps))
+        return tryFeed(deps, createBusFeed(settings.BUS_FEED_URL, settings.BUS_FEED_MAPPING, deps))
       }),
     )
 }

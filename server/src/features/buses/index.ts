@@ -12,7 +12,7 @@ import { publishingEndpoints } from "./publishing/endpoints.ts"
 import { start } from "./start.ts"
 
 export { pollBuses } from "./intake/poller.ts"
-export { nextBusesAt } from "./live/boards.ts"
+export { findStopBoards } from "./live/boards.ts"
 export { createNotice } from "./notices/write.ts"
 
 export const buses: Feature = {

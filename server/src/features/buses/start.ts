@@ -7,18 +7,20 @@ import { saveAccuracy } from "./learning/accuracy.ts"
 import { loadModelRecords, saveModelRecords } from "./learning/model-records.ts"
 import { refreshNotices } from "./notices/read.ts"
 
-export const saveLearning = async (deps: Deps): Promise<void> => {
+export const savePredictorState = async (deps: Deps): Promise<void> => {
   await saveModelRecords(deps)
   await saveAccuracy(deps)
 }
 
-const followBuses = async (deps: Deps): Promise<Stop> => {
+const startTracking = async (deps: Deps): Promise<Stop> => {
   await loadModelRecords(deps)
   const stopPolling = await startPolling(deps)
-  const stopSaving = repeat(deps.log, "saving learned times", MINUTE, () => saveLearning(deps))
+  const stopSaving = repeat(deps.log, "saving learned times", MINUTE, () =>
+    savePredictorState(deps),
+  )
   return async () => {
     await Promise.all([stopPolling(), stopSaving()])
-    await saveLearning(deps).catch((err: unknown) => {
+    await savePredictorState(deps).catch((err: unknown) => {
       deps.log.warn({ err }, "saving learned times failed")
     })
   }
@@ -29,8 +31,8 @@ export const start = async (deps: Deps): Promise<Stop> => {
   const stopNotices = repeat(deps.log, "loading bus notices", 3 * SECOND, () =>
     refreshNotices(deps),
   )
-  const stopFollowing = deps.vehicleFeed && (await followBuses(deps))
+  const stopTracking = deps.vehicleFeed && (await startTracking(deps))
   return async () => {
-    await Promise.all([stopNotices(), stopFollowing?.()])
+    await Promise.all([stopNotices(), stopTracking?.()])
   }
 }

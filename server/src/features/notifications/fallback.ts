@@ -17,8 +17,8 @@ const MAX_ATTEMPTS = 10
 
 const messageSchema = z.object({ id: z.number(), userId: idSchema })
 
-/** Resolves to whether the message left. It rejects while the queue still has attempts. */
-const deliver = async (
+/** Resolves to whether the message was sent. Rethrows a `send` error unless `isLastAttempt`. */
+const deliverMessage = async (
   deps: Deps,
   { id, userId }: z.infer<typeof messageSchema>,
   { isLastAttempt }: JobRun,
@@ -36,7 +36,7 @@ const deliver = async (
     sent = user !== undefined
   } catch (err) {
     if (!isLastAttempt) throw err
-    deps.log.error({ err }, "gave up on a blood message")
+    deps.log.error({ err }, "fallback message failed on its last attempt")
   }
   await countOutcomes(deps.db, id, sent ? { sent: 1 } : { failed: 1 })
   return sent
@@ -46,7 +46,7 @@ export const sendMail = defineJob(
   "send-notification-mail",
   messageSchema,
   async (deps, message, run) => {
-    await deliver(deps, message, run, (notification, user) =>
+    await deliverMessage(deps, message, run, (notification, user) =>
       deps.mailer.send(composeMail(deps, notification, user)),
     )
   },
@@ -57,7 +57,7 @@ export const sendSms = defineJob(
   "send-notification-sms",
   messageSchema.extend({ budget: z.string() }),
   async (deps, message, run) => {
-    const sent = await deliver(deps, message, run, async (notification, user) => {
+    const sent = await deliverMessage(deps, message, run, async (notification, user) => {
       if (!deps.sms) throw new Error("This process has no SMS gateway")
       await deps.sms.send(composeSms(deps, notification, user))
     })
@@ -93,7 +93,7 @@ export const queueFallback = async (
   recipients: Recipient[],
 ): Promise<Set<string>> => {
   const { id, kind, donors } = notification
-  // Alerts take turns batch by batch, and a word to one family never waits behind them.
+  // Concurrent donor alerts interleave by batch, and messages to named recipients run before them.
   const priority = donors
     ? 2 + Math.floor(notification.recipients / RECIPIENTS_PER_BATCH)
     : getJobPriority(kind)

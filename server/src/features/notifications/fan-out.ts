@@ -4,7 +4,7 @@ import type { Deps } from "../../core/deps.ts"
 import { type NotificationRow, notifications } from "../../db/schema/notifications.ts"
 import { defineJob } from "../../jobs/job.ts"
 import { type Batch, FINAL_CURSOR, loadBatch } from "./audience.ts"
-import { followUp } from "./follow-up.ts"
+import { handlePushResult } from "./follow-up.ts"
 import { notPushed, type PushResult, pushTo } from "./push.ts"
 import { findDeliverable } from "./record.ts"
 
@@ -29,7 +29,7 @@ const saveProgress = (
         ),
       )
     if (rowCount === 0) return false
-    await followUp(deps, tx, notification, { recipients, result, attempt: 1 })
+    await handlePushResult(deps, tx, notification, { recipients, result, attempt: 1 })
     return true
   })
 

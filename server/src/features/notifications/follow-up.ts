@@ -35,8 +35,8 @@ const sortMissed = (
   return { delayed: missed.filter(isDelayed), unreachable: missed.filter((one) => !isDelayed(one)) }
 }
 
-/** Accounts for each recipient of a batch: told, queued for another try or channel, or failed. */
-export const followUp = async (
+/** Records each recipient of `batch` as sent or failed, or queues a retry or a fallback message. */
+export const handlePushResult = async (
   deps: Deps,
   tx: Transaction,
   notification: NotificationRow,
@@ -52,36 +52,36 @@ export const followUp = async (
     ? await queueFallback(deps, tx, notification, [...unreachable, ...overdue])
     : new Set()
 
-  const userIds = delayed.map((one) => one.id).filter((userId) => !queued.has(userId))
+  const userIds = delayed.map((recipient) => recipient.id).filter((userId) => !queued.has(userId))
   if (userIds.length > 0) {
-    await pushAgain.enqueue(
+    await retryPush.enqueue(
       tx,
       { id, userIds, attempt: attempt + 1 },
-      // Behind first attempts, which also write the inbox and start the mail.
+      // Runs after first attempts, which also write the inbox rows and queue the e-mail.
       { priority: getJobPriority(kind) + 1, delay: pauseAfterAttempt(attempt) },
     )
   }
 
-  const givenUpAs = isUrgent(kind) && deps.sms ? "overBudget" : "failed"
+  const failureOutcome = isUrgent(kind) && deps.sms ? "overBudget" : "failed"
   await countOutcomes(tx, id, {
     sent: recipients.length - delayed.length - unreachable.length,
-    [givenUpAs]: unreachable.filter((one) => !queued.has(one.id)).length,
+    [failureOutcome]: unreachable.filter((recipient) => !queued.has(recipient.id)).length,
   })
 }
 
-export const pushAgain = defineJob(
+export const retryPush = defineJob(
   "push-again",
   z.object({ id: z.number(), userIds: z.array(idSchema), attempt: z.number() }),
   async (deps, { id, userIds, attempt }): Promise<void> => {
     const notification = await findDeliverable(deps, id)
     if (!notification) return
-    const everyone = await findRecipients(deps, notification.kind, userIds)
-    const recipients = everyone.filter(({ isEnabled }) => isEnabled)
+    const candidates = await findRecipients(deps, notification.kind, userIds)
+    const recipients = candidates.filter(({ isEnabled }) => isEnabled)
     const result = await pushTo(deps, notification, recipients)
     await deps.db.transaction(async (tx) => {
-      // Whoever left or switched off meanwhile was not told.
+      // Users who have since deleted their account or disabled this kind count as failed.
       await countOutcomes(tx, id, { failed: userIds.length - recipients.length })
-      await followUp(deps, tx, notification, { recipients, result, attempt })
+      await handlePushResult(deps, tx, notification, { recipients, result, attempt })
     })
   },
   "push",

@@ -2,7 +2,7 @@ import type { Feature } from "../../core/feature.ts"
 import { endpoints } from "./endpoints.ts"
 import { sendMail, sendSms } from "./fallback.ts"
 import { fanOut } from "./fan-out.ts"
-import { pushAgain } from "./follow-up.ts"
+import { retryPush } from "./follow-up.ts"
 import { clearOldNotifications } from "./inbox.ts"
 
 export { listeningForAlerts } from "./audience.ts"
@@ -17,6 +17,6 @@ export {
 
 export const notifications: Feature = {
   endpoints,
-  jobs: [fanOut, pushAgain, sendMail, sendSms],
+  jobs: [fanOut, retryPush, sendMail, sendSms],
   schedules: [{ name: "clear-old-notifications", every: "hour", run: clearOldNotifications }],
 }

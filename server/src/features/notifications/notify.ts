@@ -23,7 +23,7 @@ export type Message = {
   validUntil?: Date
 }
 
-const write = async (
+const insertNotification = async (
   tx: Transaction,
   values: typeof notifications.$inferInsert,
 ): Promise<number> => {
@@ -45,7 +45,7 @@ export const notify = async (
 ): Promise<void> => {
   if (to.length === 0) return
   const createdAt = clock.now()
-  const id = await write(tx, { ...message, createdAt })
+  const id = await insertNotification(tx, { ...message, createdAt })
   await tx.execute(sql`
     insert into ${inboxEntries} (notification_id, user_id, created_at)
     select ${id}, ${users.id}, ${createdAt} from ${users} where ${named(to)}`)
@@ -57,7 +57,7 @@ export const alertDonors = (
   tx: Transaction,
   donors: DonorAudience,
   message: Message,
-): Promise<number> => write(tx, { ...message, donors, createdAt: clock.now() })
+): Promise<number> => insertNotification(tx, { ...message, donors, createdAt: clock.now() })
 
 /** Moves the end of whatever is still true under this topic. */
 export const keepNotificationsUntil = async (

@@ -7,7 +7,7 @@ import { isUrgent } from "./rules.ts"
 /** Tokens that are in neither list took the push. */
 export type PushResult = { dead: string[]; failed: string[]; gatewayDown?: boolean }
 
-const pushesFor = (notification: NotificationRow, recipients: Recipient[]): Push[] => {
+const buildPushes = (notification: NotificationRow, recipients: Recipient[]): Push[] => {
   const pushes = new Map<string, Push>()
   for (const { language, devices } of recipients) {
     for (const { token, platform } of devices) {
@@ -40,7 +40,7 @@ export const pushTo = async (
   recipients: Recipient[],
 ): Promise<PushResult> => {
   if (!push) return notPushed(recipients)
-  const pushes = pushesFor(notification, recipients)
+  const pushes = buildPushes(notification, recipients)
   if (pushes.length === 0) return { dead: [], failed: [] }
   try {
     return await push.send(pushes)

@@ -11,14 +11,17 @@ const formatKilometres = (metres: number): string => `${(metres / 1000).toFixed(
 const importStreets = async (deps: BaseDeps, file: string): Promise<void> => {
   console.log(`Reading ${file}`)
   const ways = await readOsmStreets(file)
-  const { network, keptMetres, skippedMetres } = await buildStreetNetwork(ways, OSM_ATTRIBUTION)
+  const { network, connectedMetres, skippedMetres } = await buildStreetNetwork(
+    ways,
+    OSM_ATTRIBUTION,
+  )
   await streetStore.replace(deps, network)
 
   if (skippedMetres > 0) {
     console.log(`Skipped ${formatKilometres(skippedMetres)} not connected to the main network.`)
   }
   console.log(
-    `Imported ${formatKilometres(keptMetres)} of streets in ${network.edges.length} segments.`,
+    `Imported ${formatKilometres(connectedMetres)} of streets in ${network.edges.length} segments.`,
   )
   const { name, centre } = deps.town
   const coversTown = network.edges.some(({ shape }) =>

@@ -8,7 +8,7 @@ export { addTo } from "./group.ts"
 export { dayIn, timeIn } from "./gtfs/cells.ts"
 export { readGtfs } from "./gtfs/read.ts"
 export * from "./model.ts"
-export { measureShape, placeStops, pointAlong } from "./shape.ts"
+export { measureShape, projectStops, pointAlong } from "./shape.ts"
 export { currentTimetable, refreshTimetable, replaceTimetable } from "./store.ts"
 
 export const timetable: Feature = { commands, start: startTimetablePolling }

@@ -69,10 +69,13 @@ const cheaper = (a: Chain | undefined, b: Chain | undefined): Chain | undefined 
   a && (!b || a.cost <= b.cost) ? a : b
 
 /**
- * Places stops on a shape, in order, with the least total offset. Taking each stop's nearest point
+ * Projects `stops` onto `shape`, in order, with the least total offset. Each stop's nearest point
  * would put some on the wrong pass of a loop, or of a street that is driven out and back.
  */
-export const placeStops = (shape: readonly ShapePoint[], stops: readonly Point[]): Placement[] => {
+export const projectStops = (
+  shape: readonly ShapePoint[],
+  stops: readonly Point[],
+): Placement[] => {
   const segments = shape.slice(1).map((to, index) => ({ from: shape[index] ?? to, to }))
   // For each segment, the best placing of the stops so far that ends on it.
   let chains: (Chain | undefined)[] = []

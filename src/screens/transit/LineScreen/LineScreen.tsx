@@ -22,9 +22,9 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
   const [view, setView] = useState<"stops" | "timetable">("stops")
   const query = useBusLineQuery(id)
 
-  const page = (line: LineDetail): ReactElement => {
+  const renderLine = (line: LineDetail): ReactElement => {
     const way =
-      line.directions.find((each) => each.direction === direction) ??
+      line.directions.find((candidate) => candidate.direction === direction) ??
       line.directions.find(({ stops }) => stops.slice(0, -1).some((stop) => stop.id === stopId)) ??
       line.directions[0]
     const notices = <ServiceNotices lineIds={[line.id]} stopIds={line.stopIds} />
@@ -39,7 +39,7 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
         </EmptyState>
       )
     }
-    const back = line.directions.find((each) => each !== way)
+    const back = line.directions.find((candidate) => candidate !== way)
     return (
       <>
         <LineMap line={line} way={way} />
@@ -78,7 +78,7 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
       updatedAt={query.fulfilledTimeStamp}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{page}</QueryView>
+      <QueryView query={query}>{renderLine}</QueryView>
     </Screen>
   )
 }

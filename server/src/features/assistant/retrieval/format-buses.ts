@@ -1,6 +1,6 @@
 import { type Arrival, type Language, metresBetween, type Place } from "@meydan/contracts"
 import type { Deps } from "../../../core/deps.ts"
-import { nextBusesAt } from "../../buses/index.ts"
+import { findStopBoards } from "../../buses/index.ts"
 import { currentTimetable, type Line, type Stop } from "../../timetable/index.ts"
 import { formatInstant } from "../text/format.ts"
 import { escapeMarkdown, formatAppLink, formatList, joinParagraphs } from "../text/markdown.ts"
@@ -72,7 +72,7 @@ export const formatStop = (
   line?: Line,
 ): string => {
   const text = TEXT[language]
-  const boards = nextBusesAt(deps, stopName)
+  const boards = findStopBoards(deps, stopName)
   const isOnLine = ({ lineId }: Arrival): boolean => lineId === line?.id
   const hasLine = boards.some(({ arrivals }) => arrivals.some(isOnLine))
   const sections = boards.flatMap(({ stop, arrivals }) => {

@@ -14,7 +14,7 @@ import { changeRequest } from "../change.ts"
 import { closeOwnRequest } from "../close.ts"
 import { listedHospitals } from "../hospitals.ts"
 import { postRequest } from "../post.ts"
-import { presentManaged } from "../present.ts"
+import { toManagedRequest } from "../present.ts"
 import { listOwnRequests } from "../read.ts"
 
 const closing = (verb: string, status: "fulfilled" | "removed"): Endpoint =>
@@ -28,7 +28,7 @@ const closing = (verb: string, status: "fulfilled" | "removed"): Endpoint =>
       reply: managedBloodRequestSchema,
     },
     async ({ deps, caller, params }) =>
-      presentManaged(deps, caller, await closeOwnRequest(deps, caller, params.id, status)),
+      toManagedRequest(deps, caller, await closeOwnRequest(deps, caller, params.id, status)),
   )
 
 export const requesterEndpoints = [
@@ -53,7 +53,7 @@ export const requesterEndpoints = [
       status: 201,
     },
     async ({ deps, caller, body, language }) =>
-      presentManaged(deps, caller, await postRequest(deps, caller, body, language)),
+      toManagedRequest(deps, caller, await postRequest(deps, caller, body, language)),
   ),
   endpoint(
     {
@@ -77,7 +77,7 @@ export const requesterEndpoints = [
       reply: managedBloodRequestSchema,
     },
     async ({ deps, caller, params, body, language }) =>
-      presentManaged(deps, caller, await changeRequest(deps, caller, params.id, body, language)),
+      toManagedRequest(deps, caller, await changeRequest(deps, caller, params.id, body, language)),
   ),
   closing("fulfil", "fulfilled"),
   closing("withdraw", "removed"),

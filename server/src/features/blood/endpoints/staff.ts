@@ -7,7 +7,7 @@ import {
 } from "@meydan/contracts"
 import { endpoint } from "../../../http/endpoint.ts"
 import { removeRequest } from "../close.ts"
-import { presentManaged } from "../present.ts"
+import { toManagedRequest } from "../present.ts"
 import { readQueue } from "../queue.ts"
 import { verifyRequest } from "../verify.ts"
 
@@ -33,7 +33,7 @@ export const staffEndpoints = [
       reply: managedBloodRequestSchema,
     },
     async ({ deps, caller, params, body }) =>
-      presentManaged(deps, caller, await verifyRequest(deps, caller, params.id, body)),
+      toManagedRequest(deps, caller, await verifyRequest(deps, caller, params.id, body)),
   ),
   endpoint(
     {
@@ -46,6 +46,6 @@ export const staffEndpoints = [
       reply: managedBloodRequestSchema,
     },
     async ({ deps, caller, params, body }) =>
-      presentManaged(deps, caller, await removeRequest(deps, caller, params.id, body.reason)),
+      toManagedRequest(deps, caller, await removeRequest(deps, caller, params.id, body.reason)),
   ),
 ]

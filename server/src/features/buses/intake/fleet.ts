@@ -3,7 +3,7 @@ import { eachInSlices } from "../../../core/slices.ts"
 import type { FeedReading } from "../../../ports/vehicle-feed.ts"
 import type { BusRun, TrackedBus, Tracker } from "../../predictions/index.ts"
 import { type Disruption, disruptionOf, findTrip, keyOf, type Present } from "./dated-trips.ts"
-import { cleanReading, type Sighting, type Sightings } from "./sightings.ts"
+import { sanitizeReading, type Sighting, type Sightings } from "./sightings.ts"
 
 const REMEMBERED_FOR = HOUR
 
@@ -61,14 +61,14 @@ const noteProgress = (
   else note(finishedTripKey(bus, present), Infinity)
 }
 
-export const takeIn = async (
+export const processReading = async (
   reading: FeedReading,
   before: Fleet,
   tracker: Tracker,
   present: Present,
 ): Promise<Fleet> => {
   const { timetable, now } = present
-  const cleaned = await cleanReading(reading, { timetable, now, before: before.sightings })
+  const cleaned = await sanitizeReading(reading, { timetable, now, before: before.sightings })
 
   const buses = new Map<string, Bus>()
   const progress = new Map(

@@ -13,7 +13,7 @@ import { createModelStore, createTracker, type Tracker } from "../../predictions
 import { currentTimetable, type Timetable } from "../../timetable/index.ts"
 import { derived } from "../derived.ts"
 import { daysAround } from "./dated-trips.ts"
-import { type Fleet, NO_FLEET, takeIn } from "./fleet.ts"
+import { type Fleet, NO_FLEET, processReading } from "./fleet.ts"
 
 // Together under 15 s, so that a phone polling every 15 s learns of a hung feed within 30 s.
 const PAUSE = 5 * SECOND
@@ -62,7 +62,7 @@ const afterReading = async (deps: Deps, before: Watch, reading: FeedReading): Pr
   const now = deps.clock.now().getTime()
   const timetable = currentTimetable(deps)
   const present = { timetable, now, days: daysAround(timetable, deps.town.time, now) }
-  const fleet = await takeIn(reading, before.fleet, currentTracker(deps), present)
+  const fleet = await processReading(reading, before.fleet, currentTracker(deps), present)
   if (before.failure) deps.log.info("the bus feed is back")
   const emptySince = fleet.buses.size === 0 ? (before.emptySince ?? now) : undefined
   return { fleet, lastReadAt: now, emptySince }

@@ -89,8 +89,8 @@ const capFrozenTimestamps = (sightings: Sighting[]): void => {
   }
 }
 
-/** One sighting for each bus that can be believed, and a count of the entries that cannot. */
-export const cleanReading = async (
+/** Returns the newest plausible report of each vehicle, and the count of dropped entries. */
+export const sanitizeReading = async (
   { vehicles, madeAt = Infinity, malformed = 0 }: FeedReading,
   context: Context,
 ): Promise<{ sightings: Sightings; dropped: number }> => {
@@ -99,8 +99,8 @@ export const cleanReading = async (
     if (!isPlausible(context.timetable, report)) return
     const seenAt = report.at === undefined ? Math.min(madeAt, context.now) : context.now
     const sighting = sightingOf(report, seenAt, context)
-    const twin = sightings.get(report.vehicleId)
-    if (!twin || twin.at < sighting.at) sightings.set(report.vehicleId, sighting)
+    const duplicate = sightings.get(report.vehicleId)
+    if (!duplicate || duplicate.at < sighting.at) sightings.set(report.vehicleId, sighting)
   })
   capFrozenTimestamps([...sightings.values()])
   return { sightings, dropped: malformed + vehicles.length - sightings.size }

@@ -7,7 +7,7 @@ import { arrivalsIn } from "./arrivals.ts"
 import { currentSnapshot, type Snapshot } from "./snapshot.ts"
 
 const SOONEST_ARRIVAL_COUNT = 12
-const STOPS_FOR_A_NAME = 4
+const MAX_STOPS_PER_NAME = 4
 
 /** Keeps the soonest arrivals plus the first of each line and headsign, so that no line is omitted. */
 const limitArrivals = (arrivals: Arrival[]): Arrival[] =>
@@ -33,16 +33,16 @@ export const stopBoards = (deps: Deps, stopIds: string[]): StopBoard[] => {
 }
 
 /** The next buses at the stops that best fit a name, such as both sides of one street. */
-export const nextBusesAt = (deps: Deps, stopName: string): StopBoard[] => {
+export const findStopBoards = (deps: Deps, stopName: string): StopBoard[] => {
   const snapshot = currentSnapshot(deps)
-  const wanted = fold(stopName)
-  if (!wanted) return []
-  const fitting = [...snapshot.timetable.stops.values()].filter(({ name }) =>
-    matchesSearch(name, wanted),
+  const foldedName = fold(stopName)
+  if (!foldedName) return []
+  const matches = [...snapshot.timetable.stops.values()].filter(({ name }) =>
+    matchesSearch(name, foldedName),
   )
-  const exact = fitting.filter(({ name }) => fold(name) === wanted)
-  return (exact.length > 0 ? exact : fitting)
+  const exact = matches.filter(({ name }) => fold(name) === foldedName)
+  return (exact.length > 0 ? exact : matches)
     .sort((a, b) => a.name.length - b.name.length)
-    .slice(0, STOPS_FOR_A_NAME)
+    .slice(0, MAX_STOPS_PER_NAME)
     .map(getBoardCache(snapshot))
 }

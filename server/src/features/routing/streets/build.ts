@@ -65,14 +65,14 @@ const sumLengths = (edges: readonly StreetEdge[]): number =>
 export const buildStreetNetwork = async (
   ways: readonly StreetWay[],
   attribution: string | null,
-): Promise<{ network: StreetNetwork; keptMetres: number; skippedMetres: number }> => {
+): Promise<{ network: StreetNetwork; connectedMetres: number; skippedMetres: number }> => {
   const allEdges = splitAtJunctions(ways)
   const component = findLargestComponent(await buildStreetGraph(allEdges))
   const edges = allEdges.filter(({ fromId }) => component.has(fromId))
-  const keptMetres = sumLengths(edges)
+  const connectedMetres = sumLengths(edges)
   return {
     network: await indexStreetNetwork({ version: randomUUID(), attribution, edges }),
-    keptMetres,
-    skippedMetres: sumLengths(allEdges) - keptMetres,
+    connectedMetres,
+    skippedMetres: sumLengths(allEdges) - connectedMetres,
   }
 }

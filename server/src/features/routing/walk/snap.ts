@@ -1,5 +1,5 @@
 import type { Point } from "@meydan/contracts"
-import { placeStops } from "../../timetable/index.ts"
+import { projectStops } from "../../timetable/index.ts"
 import { MAX_SNAP_METRES, OFF_STREET_METRES } from "../rules.ts"
 import type { StreetEdge, StreetNetwork } from "../streets/model.ts"
 
@@ -15,7 +15,7 @@ export type SnappedPoint = { point: Point; snap: Snap | undefined }
 export const snapPoint = (streets: StreetNetwork, point: Point): SnappedPoint => {
   let snap: Snap | undefined
   for (const edge of streets.edgeIndex.findNearest(point, CANDIDATE_COUNT)) {
-    const [placement] = placeStops(edge.shape, [point])
+    const [placement] = projectStops(edge.shape, [point])
     if (placement && placement.offset < (snap?.offsetMetres ?? MAX_SNAP_METRES)) {
       snap = { edge, alongMetres: placement.along, offsetMetres: placement.offset }
     }

@@ -16,7 +16,11 @@ export type Archive = {
   report: ImportReport
   has: (table: string) => boolean
   /** Streams a table, and returns how many rows it has. A table that is absent has none. */
-  eachRow: (table: string, needed: string[], visit: (row: Row) => void) => Promise<number>
+  forEachRow: (
+    table: string,
+    requiredColumns: string[],
+    visit: (row: Row) => void,
+  ) => Promise<number>
 }
 
 const CSV_OPTIONS = {
@@ -58,9 +62,9 @@ const listTables = async (zip: ZipFile): Promise<Map<string, Entry>> => {
   return new Map(beside.map((entry) => [nameOf(entry), entry]))
 }
 
-const readHeader = (cells: string[], needed: string[]): string[] => {
+const readHeader = (cells: string[], requiredColumns: string[]): string[] => {
   const header = cells.map((cell) => cell.trim().toLowerCase())
-  const missing = needed.filter((column) => !header.includes(column))
+  const missing = requiredColumns.filter((column) => !header.includes(column))
   if (missing.length > 0) {
     const firstLine = JSON.stringify(cells.join(",").slice(0, 100))
     throw new Error(
@@ -75,7 +79,7 @@ export const openArchive = async (bytes: Buffer, report: ImportReport): Promise<
   const zip = await open(bytes, { lazyEntries: true })
   const tables = await listTables(zip)
 
-  const eachRecord = async (entry: Entry, visit: (cells: string[]) => void): Promise<void> => {
+  const forEachRecord = async (entry: Entry, visit: (cells: string[]) => void): Promise<void> => {
     const source = await promisify(zip.openReadStream.bind(zip))(entry)
     const sink = new Writable({
       objectMode: true,
@@ -91,14 +95,14 @@ export const openArchive = async (bytes: Buffer, report: ImportReport): Promise<
     await pipeline(verifiedText(source, entry), parse(CSV_OPTIONS), sink)
   }
 
-  const eachRow: Archive["eachRow"] = async (table, needed, visit) => {
+  const forEachRow: Archive["forEachRow"] = async (table, requiredColumns, visit) => {
     const entry = tables.get(table)
     if (!entry) return 0
     let header: string[] | undefined
     let rows = 0
-    await eachRecord(entry, (cells) => {
+    await forEachRecord(entry, (cells) => {
       const columns = header
-      if (!columns) return void (header = readHeader(cells, needed))
+      if (!columns) return void (header = readHeader(cells, requiredColumns))
       rows += 1
       if (cells.length > columns.length && cells.slice(columns.length).join("").trim()) {
         return report.skipped(`rows of ${table} with more cells than columns`, cells.join(","))
@@ -115,5 +119,5 @@ export const openArchive = async (bytes: Buffer, report: ImportReport): Promise<
     return rows
   }
 
-  return { report, has: (table) => tables.has(table), eachRow }
+  return { report, has: (table) => tables.has(table), forEachRow }
 }

@@ -4,7 +4,7 @@ import {
   MAX_STOP_OFFSET_METRES,
   measureShape,
   type Placement,
-  placeStops,
+  projectStops,
   pointAlong,
 } from "../shape.ts"
 
@@ -22,7 +22,7 @@ const isOffShape = ({ offset }: Placement): boolean => offset > MAX_STOP_OFFSET_
 
 const createFit = (points: readonly Point[], stops: readonly Point[], repair?: string): Fit => {
   const shape = measureShape(points)
-  const placements = placeStops(shape, stops)
+  const placements = projectStops(shape, stops)
   const onShapeCount = placements.filter((placement) => !isOffShape(placement)).length
   return { shape, placements, offShapeCount: stops.length - onShapeCount, repair }
 }

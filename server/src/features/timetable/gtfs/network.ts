@@ -5,17 +5,17 @@ import type { Archive } from "./archive.ts"
 import { isUsableId, numberIn, pointIn } from "./cells.ts"
 import { lineColourIn, paletteColour, readableOn } from "./colours.ts"
 
-export const readTimeZone = async ({ eachRow }: Archive): Promise<string | undefined> => {
+export const readTimeZone = async ({ forEachRow }: Archive): Promise<string | undefined> => {
   let timeZone = ""
-  await eachRow("agency.txt", [], (row) => {
+  await forEachRow("agency.txt", [], (row) => {
     timeZone ||= row("agency_timezone")
   })
   return timeZone || undefined
 }
 
-export const readStops = async ({ eachRow, report }: Archive): Promise<Map<string, Stop>> => {
+export const readStops = async ({ forEachRow, report }: Archive): Promise<Map<string, Stop>> => {
   const stops = new Map<string, Stop>()
-  await eachRow("stops.txt", ["stop_id", "stop_name", "stop_lat", "stop_lon"], (row) => {
+  await forEachRow("stops.txt", ["stop_id", "stop_name", "stop_lat", "stop_lon"], (row) => {
     const id = row("stop_id")
     const point = pointIn(row("stop_lat"), row("stop_lon"))
     if (Number(row("location_type")) > 0) return report.skipped("stations and their parts", id)
@@ -27,14 +27,14 @@ export const readStops = async ({ eachRow, report }: Archive): Promise<Map<strin
   return stops
 }
 
-export const readLines = async ({ eachRow, report }: Archive): Promise<Map<string, Line>> => {
+export const readLines = async ({ forEachRow, report }: Archive): Promise<Map<string, Line>> => {
   const lines = new Map<string, Line>()
   let coloursGiven = 0
   const giveColour = (id: string): string => {
     report.repaired("lines with no usable colour", id)
     return paletteColour(coloursGiven++)
   }
-  await eachRow("routes.txt", ["route_id"], (row) => {
+  await forEachRow("routes.txt", ["route_id"], (row) => {
     const id = row("route_id")
     if (!isUsableId(id)) return report.skipped("lines with no usable id", id)
     if (lines.has(id)) return report.skipped("lines whose id is repeated", id)
@@ -50,10 +50,13 @@ export const readLines = async ({ eachRow, report }: Archive): Promise<Map<strin
   return lines
 }
 
-export const readShapes = async ({ eachRow, report }: Archive): Promise<Map<string, Point[]>> => {
+export const readShapes = async ({
+  forEachRow,
+  report,
+}: Archive): Promise<Map<string, Point[]>> => {
   const shapes = new Map<string, (Point & { sequence: number })[]>()
   const needed = ["shape_id", "shape_pt_lat", "shape_pt_lon", "shape_pt_sequence"]
-  await eachRow("shapes.txt", needed, (row) => {
+  await forEachRow("shapes.txt", needed, (row) => {
     const id = row("shape_id")
     const point = pointIn(row("shape_pt_lat"), row("shape_pt_lon"))
     const sequence = numberIn(row("shape_pt_sequence"))

@@ -4,7 +4,10 @@ import { dayIn, numberIn } from "./cells.ts"
 
 const WEEKDAYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"]
 
-export const readServices = async ({ eachRow, report }: Archive): Promise<Map<string, Service>> => {
+export const readServices = async ({
+  forEachRow,
+  report,
+}: Archive): Promise<Map<string, Service>> => {
   const services = new Map<string, Service>()
   const getOrCreateService = (id: string): Service => {
     const service = services.get(id) ?? { id, weekly: [], exceptions: {} }
@@ -12,7 +15,7 @@ export const readServices = async ({ eachRow, report }: Archive): Promise<Map<st
     return service
   }
 
-  await eachRow("calendar.txt", ["service_id", ...WEEKDAYS, "start_date", "end_date"], (row) => {
+  await forEachRow("calendar.txt", ["service_id", ...WEEKDAYS, "start_date", "end_date"], (row) => {
     const id = row("service_id")
     const [firstDay, lastDay] = [dayIn(row("start_date")), dayIn(row("end_date"))]
     if (!firstDay || !lastDay || lastDay < firstDay) {
@@ -26,7 +29,7 @@ export const readServices = async ({ eachRow, report }: Archive): Promise<Map<st
     getOrCreateService(id).weekly.push({ weekdays, firstDay, lastDay })
   })
 
-  await eachRow("calendar_dates.txt", ["service_id", "date", "exception_type"], (row) => {
+  await forEachRow("calendar_dates.txt", ["service_id", "date", "exception_type"], (row) => {
     const [id, day, type] = [row("service_id"), dayIn(row("date")), numberIn(row("exception_type"))]
     if (!day || ![1, 2].includes(type)) return report.skipped("unreadable calendar dates", id)
     getOrCreateService(id).exceptions[day] = type === 1

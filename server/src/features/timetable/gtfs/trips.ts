@@ -28,12 +28,12 @@ export type CallRow = {
 
 /** An id that is repeated under another line or service is kept, so neither loses its timetable. */
 export const readTrips = async (
-  { eachRow, report }: Archive,
+  { forEachRow, report }: Archive,
   lines: ReadonlyMap<string, Line>,
 ): Promise<{ trips: TripRow[]; rows: number }> => {
   const trips = new Map<string, TripRow>()
   const ids = new Set<string>()
-  const rows = await eachRow("trips.txt", ["route_id", "service_id", "trip_id"], (row) => {
+  const rows = await forEachRow("trips.txt", ["route_id", "service_id", "trip_id"], (row) => {
     const [id, serviceId] = [row("trip_id"), row("service_id")]
     const line = lines.get(row("route_id"))
     if (!id || !line) return report.skipped("trips with no id or an unknown line", id)
@@ -56,11 +56,11 @@ export const readTrips = async (
 
 /** Each trip's calls in order, by `trip_id`. */
 export const readCalls = async (
-  { eachRow, report }: Archive,
+  { forEachRow, report }: Archive,
   stops: ReadonlyMap<string, Stop>,
 ): Promise<Map<string, CallRow[]>> => {
   const callsByTrip = new Map<string, CallRow[]>()
-  await eachRow("stop_times.txt", ["trip_id", "stop_id", "stop_sequence"], (row) => {
+  await forEachRow("stop_times.txt", ["trip_id", "stop_id", "stop_sequence"], (row) => {
     const tripId = row("trip_id")
     const stop = stops.get(row("stop_id"))
     const sequence = numberIn(row("stop_sequence"))
@@ -86,19 +86,26 @@ export const readCalls = async (
 }
 
 /** The start of every run that frequencies.txt describes, by `trip_id`. */
-export const readRuns = async ({ eachRow, report }: Archive): Promise<Map<string, Set<number>>> => {
+export const readRuns = async ({
+  forEachRow,
+  report,
+}: Archive): Promise<Map<string, Set<number>>> => {
   const runs = new Map<string, Set<number>>()
-  await eachRow("frequencies.txt", ["trip_id", "start_time", "end_time", "headway_secs"], (row) => {
-    const id = row("trip_id")
-    const [from, until] = [timeIn(row("start_time")), timeIn(row("end_time"))]
-    const headway = Math.round(numberIn(row("headway_secs")))
-    // Set even for a bad row: the trip's own times are only a template, and must not be served.
-    const starts = runs.get(id) ?? new Set()
-    runs.set(id, starts)
-    if (from === undefined || !until || until <= from || !(headway >= SHORTEST_HEADWAY_SECONDS)) {
-      return report.skipped("unusable frequencies", id)
-    }
-    for (let start = from; start < until; start += headway) starts.add(start)
-  })
+  await forEachRow(
+    "frequencies.txt",
+    ["trip_id", "start_time", "end_time", "headway_secs"],
+    (row) => {
+      const id = row("trip_id")
+      const [from, until] = [timeIn(row("start_time")), timeIn(row("end_time"))]
+      const headway = Math.round(numberIn(row("headway_secs")))
+      // Set even for a bad row: the trip's own times are only a template, and must not be served.
+      const starts = runs.get(id) ?? new Set()
+      runs.set(id, starts)
+      if (from === undefined || !until || until <= from || !(headway >= SHORTEST_HEADWAY_SECONDS)) {
+        return report.skipped("unusable frequencies", id)
+      }
+      for (let start = from; start < until; start += headway) starts.add(start)
+    },
+  )
   return runs
 }
