@@ -55,7 +55,7 @@ export const createFormat = (language: Language, time: TownTime): Format => {
   const day: Format["day"] = (value, pattern = "d MMMM yyyy") =>
     format(parseISO(`${value}T12:00`), pattern, { locale: dateLocales[language] })
 
-  const nameOfDay = (value: Day): string => {
+  const formatDayName = (value: Day): string => {
     const today = time.dayOf(serverNow())
     if (value === today) return t("today")
     if (value === shiftDay(today, 1)) return t("tomorrow")
@@ -64,7 +64,7 @@ export const createFormat = (language: Language, time: TownTime): Format => {
   }
 
   const moment: Format["moment"] = (instant) =>
-    `${nameOfDay(time.dayOf(instant))} ${time.clockOf(instant)}`
+    `${formatDayName(time.dayOf(instant))} ${time.clockOf(instant)}`
 
   return {
     day,

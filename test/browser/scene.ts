@@ -6,11 +6,11 @@ import { openPhone } from "./phone.ts"
 import { installTownClock } from "./town-clock.ts"
 
 export const createTranslator = (lang) => {
-  const dir = new URL(`../../src/locales/${lang}/`, import.meta.url)
-  const files = readdirSync(dir).filter((file) => file.endsWith(".json"))
+  const directory = new URL(`../../src/locales/${lang}/`, import.meta.url)
+  const files = readdirSync(directory).filter((file) => file.endsWith(".json"))
   const words = Object.assign(
     {},
-    ...files.map((file) => JSON.parse(readFileSync(new URL(file, dir)))),
+    ...files.map((file) => JSON.parse(readFileSync(new URL(file, directory)))),
   )
   return (key, values = {}) => words[key].replace(/\{\{(\w+)\}\}/g, (_, name) => values[name])
 }
@@ -39,7 +39,7 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
   const linkOn = (server) => (typeof open === "function" ? open(server) : open)
 
   test(name, async ({ browser }) => {
-    const shots = []
+    const screenshots = []
     const problems = []
     for (const lang of ["tr", "en"]) {
       const server = await startTown(town)
@@ -50,8 +50,8 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
           open: await linkOn(server),
         })
         await steps?.(page, createTranslator(lang), server)
-        const looks = [[390, 100], [320, 100], ...(lang === "tr" ? [[320, 200]] : [])]
-        for (const [width, text] of looks) {
+        const variants = [[390, 100], [320, 100], ...(lang === "tr" ? [[320, 200]] : [])]
+        for (const [width, text] of variants) {
           await page.setViewportSize({ ...page.viewportSize(), width })
           await page.evaluate(
             (size) => (document.documentElement.style.fontSize = size),
@@ -59,7 +59,7 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
           )
           await settle(page)
           const caption = `${lang}, ${width} wide, text ${text}%`
-          shots.push({ caption, png: await page.screenshot() })
+          screenshots.push({ caption, png: await page.screenshot() })
           const found = [
             ...(await auditLayout(page)),
             ...(width === 390 ? await auditAccess(page) : []),
@@ -73,15 +73,15 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
         await server.stop()
       }
     }
-    await saveContactSheet(name, shots)
+    await saveContactSheet(name, screenshots)
     expect(problems).toEqual([])
   })
 
   if (!states) return
   test(`${name}-states`, async ({ browser, server }) => {
-    const shots = []
+    const screenshots = []
     const link = await linkOn(server)
-    const shoot = async (caption, at, prepare, wait) => {
+    const captureState = async (caption, at, prepare, wait) => {
       const page = await openPhone(browser, at, {
         ...options,
         width: 320,
@@ -90,33 +90,38 @@ export const scene = (name, { open, steps, states = false, town, ...options } = 
         prepare,
       })
       await wait(page)
-      shots.push({ caption, png: await page.screenshot() })
+      screenshots.push({ caption, png: await page.screenshot() })
       expect.soft([...page.problems, ...(await auditLayout(page))], caption).toEqual([])
       await page.context().close()
     }
 
-    await shoot(
+    await captureState(
       "loading",
       server,
       answerCalls(server, () => {}),
       (page) => page.waitForTimeout(1500),
     )
-    await shoot(
+    await captureState(
       "failed",
       server,
       answerCalls(server, (route) => route.abort()),
       settle,
     )
-    await shoot("offline, after a restart", server, installTownClock(server), async (page) => {
-      await settle(page)
-      await page.waitForTimeout(1000)
-      await page.setOnline(false)
-      await page.restart()
-      if (link) await page.openLink(link)
-      await settle(page)
-    })
+    await captureState(
+      "offline, after a restart",
+      server,
+      installTownClock(server),
+      async (page) => {
+        await settle(page)
+        await page.waitForTimeout(1000)
+        await page.setOnline(false)
+        await page.restart()
+        if (link) await page.openLink(link)
+        await settle(page)
+      },
+    )
     const newTown = await startTown({ sample: false, ports: { vehicleFeed: undefined } })
-    await shoot("a newly launched town", newTown, undefined, settle).finally(newTown.stop)
-    await saveContactSheet(`${name}-states`, shots)
+    await captureState("a newly launched town", newTown, undefined, settle).finally(newTown.stop)
+    await saveContactSheet(`${name}-states`, screenshots)
   })
 }

@@ -56,8 +56,8 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
   const [drawn, setDrawn] = useState(false)
 
   const pressed = useEffectEvent((point: Point) => props.onPress?.(plain(point)))
-  const panned = useEffectEvent(() => props.onPan?.())
-  const rested = useEffectEvent((at: MapLibre) => props.onViewportChange?.(viewportOf(at)))
+  const handlePan = useEffectEvent(() => props.onPan?.())
+  const reportViewport = useEffectEvent((at: MapLibre) => props.onViewportChange?.(viewportOf(at)))
 
   const create = useEffectEvent((element: HTMLElement): MapLibre => {
     const created = new MapLibre({
@@ -74,12 +74,12 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
     created.on("click", ({ lngLat, originalEvent }) => {
       if (originalEvent.target === created.getCanvas()) pressed(lngLat)
     })
-    created.on("dragstart", () => panned())
-    created.on("moveend", () => rested(created))
+    created.on("dragstart", () => handlePan())
+    created.on("moveend", () => reportViewport(created))
     created.on("load", () => setDrawn(true))
     // Offline, the basemap request fails and "load" may never fire.
     created.on("error", () => setDrawn(true))
-    rested(created)
+    reportViewport(created)
     setMap(created)
     return created
   })
@@ -91,11 +91,11 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
 
   useEffect(() => {
     if (!map) return
-    const pad = (): void => void map.setPadding({ top, bottom, left: 0, right: 0 })
+    const applyPadding = (): void => void map.setPadding({ top, bottom, left: 0, right: 0 })
     // Setting the padding would stop a move that is under way.
-    if (!map.isMoving()) return pad()
-    void map.once("moveend", pad)
-    return () => void map.off("moveend", pad)
+    if (!map.isMoving()) return applyPadding()
+    void map.once("moveend", applyPadding)
+    return () => void map.off("moveend", applyPadding)
   }, [map, top, bottom])
 
   useEffect(() => {

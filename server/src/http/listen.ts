@@ -17,11 +17,11 @@ export type RunningServer = { url: string; stop: Stop }
 export const listen = async (
   host: string,
   port: number,
-  respond: (request: IncomingMessage, response: ServerResponse) => unknown,
+  handleRequest: (request: IncomingMessage, response: ServerResponse) => unknown,
 ): Promise<RunningServer> => {
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE, ServerResponse: ApiResponse },
-    respond,
+    handleRequest,
   )
   await once(server.listen({ port, host, backlog: 4096 }), "listening").catch((error: unknown) => {
     throw new OperatorError(`Cannot listen (HOST, PORT): ${rootCause(error).message}`)

@@ -45,7 +45,7 @@ export const mountEndpoints = (
   endpoints: Endpoint[],
   authenticate: Authenticate,
 ): void => {
-  const admit = async (c: HttpContext, access: Access): Promise<Caller | undefined> => {
+  const authorizeCaller = async (c: HttpContext, access: Access): Promise<Caller | undefined> => {
     const token = /^Bearer (.+)$/i.exec(c.req.header("Authorization") ?? "")?.[1]
     if (!token && access === "anyone") return undefined
     if (!token) throw new AppError("unauthenticated")
@@ -70,7 +70,7 @@ export const mountEndpoints = (
   }
 
   const invokeHandlerAsync = async (spec: Endpoint, c: HttpContext): Promise<unknown> => {
-    const caller = spec.access === "public" ? undefined : await admit(c, spec.access)
+    const caller = spec.access === "public" ? undefined : await authorizeCaller(c, spec.access)
     const call = buildCall(spec, c, caller)
     if (spec.body) call.body = checked(spec.body, await readJson(c), call.language)
     return spec.handle(call)

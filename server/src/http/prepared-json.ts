@@ -25,11 +25,13 @@ export const prepareJson = (value: unknown): PreparedJson => {
   const uncompressed = createRepresentation(json, cacheHeaders)
   let compressed: Representation | undefined
 
-  const getCompressed = (): Representation =>
-    (compressed ??= createRepresentation(gzipSync(json), {
+  const getCompressed = (): Representation => {
+    compressed ??= createRepresentation(gzipSync(json), {
       ...cacheHeaders,
       "Content-Encoding": "gzip",
-    }))
+    })
+    return compressed
+  }
 
   return (c) => {
     const requestHeaders = c.env.incoming.headers

@@ -8,7 +8,7 @@ export type TableSchema<Column extends string> = {
 }
 
 /** Ignores letter case, accents, punctuation and a note in parentheses. */
-const normaliseHeader = (text: string): string =>
+const normalizeHeader = (text: string): string =>
   fold(text)
     .replace(/\([^()]*\)/g, "")
     .replace(/[^a-z0-9]/g, "")
@@ -26,13 +26,13 @@ export const createHeaderMatcher = <Column extends string>({
 }: TableSchema<Column>): ((cells: string[]) => HeaderMatch<Column>) => {
   const columnsByHeader = new Map<string, Column>()
   for (const column of Object.keys(headers) as Column[]) {
-    for (const header of headers[column]) columnsByHeader.set(normaliseHeader(header), column)
+    for (const header of headers[column]) columnsByHeader.set(normalizeHeader(header), column)
   }
 
   return (cells) => {
     const indexesByColumn = new Map<Column, number>()
     for (const [index, cell] of cells.entries()) {
-      const column = columnsByHeader.get(normaliseHeader(cell))
+      const column = columnsByHeader.get(normalizeHeader(cell))
       if (column && !indexesByColumn.has(column)) indexesByColumn.set(column, index)
     }
     const missingGroups = requiredGroups.filter(

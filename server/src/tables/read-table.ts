@@ -30,7 +30,7 @@ type DataRow<Column extends string> = {
   hasExtraCells: boolean
 }
 
-const normaliseCell = (cell: string): string =>
+const normalizeCell = (cell: string): string =>
   cell
     .normalize("NFC")
     .replace(/\p{Cf}/gu, "")
@@ -64,7 +64,7 @@ const extractDataRows = <Column extends string>(
     const sheetSuffix = sheets.length > 1 ? ` of sheet "${sheet.name}"` : ""
     let header: (HeaderMatch<Column> & { cellCount: number }) | undefined
     for (const [rowIndex, rawCells] of sheet.rows.entries()) {
-      const cells = rawCells.map(normaliseCell)
+      const cells = rawCells.map(normalizeCell)
       const match = matchHeader(cells)
       if (match.missingGroups.length < missingGroups.length) missingGroups = match.missingGroups
       if (match.missingGroups.length === 0) {

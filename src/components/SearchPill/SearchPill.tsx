@@ -17,12 +17,12 @@ type Props = { hint: string } & (
 /** A search field, or with `onPress` a button that looks like one. */
 const SearchPill = (props: Props): ReactElement => {
   const { t } = useTranslation()
-  const magnifier = <Search size={16} strokeWidth={2.4} color={colors.accent} />
+  const searchIcon = <Search size={16} strokeWidth={2.4} color={colors.accent} />
 
   if ("onPress" in props) {
     return (
       <Tap onPress={() => props.onPress()} style={shadows.pill} className={PILL}>
-        {magnifier}
+        {searchIcon}
         <AppText tone="muted" numberOfLines={1} className="flex-1 pr-3.5">
           {props.hint}
         </AppText>
@@ -31,7 +31,7 @@ const SearchPill = (props: Props): ReactElement => {
   }
   return (
     <View style={shadows.pill} className={PILL}>
-      {magnifier}
+      {searchIcon}
       <TextInput
         role="searchbox"
         aria-label={props.hint}

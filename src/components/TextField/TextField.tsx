@@ -20,7 +20,7 @@ const TextField = ({
   ...input
 }: TextFieldProps): ReactElement => {
   const [focused, setFocused] = useState(false)
-  const resting = focused ? "border-ink" : "border-outline"
+  const borderClassName = focused ? "border-ink" : "border-outline"
 
   return (
     <Field label={label} optional={optional} hint={hint} error={error}>
@@ -28,7 +28,7 @@ const TextField = ({
         className={clsx(
           "flex-row items-center",
           input.multiline ? "rounded-box border" : "border-b",
-          error ? "border-accent" : resting,
+          error ? "border-accent" : borderClassName,
         )}
       >
         {prefix ? (

@@ -24,7 +24,10 @@ export const registerApp = ({ createPushService }: Options = {}): void => {
   // Loaded at the first render, because Android also runs this bundle with no activity to deliver
   // notification events. Loaded once, because a recreated activity mounts the root again.
   let corePromise: Promise<Core> | undefined
-  const LoadedApp = (): ReactElement => <App core={use((corePromise ??= loadCore()))} />
+  const LoadedApp = (): ReactElement => {
+    corePromise ??= loadCore()
+    return <App core={use(corePromise)} />
+  }
 
   const Root = (): ReactElement => {
     useEffect(() => void loadLaunchLink().catch(reportCrash), [])

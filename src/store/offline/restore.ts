@@ -27,7 +27,11 @@ export const extractRestoredQueries = (action: UnknownAction): ApiState | undefi
   for (const [key, entry] of Object.entries(entries)) {
     queries[key] = entry.query
     keys[key] = entry.tags
-    for (const { type, id = "" } of entry.tags) ((tags[type] ??= {})[id] ??= []).push(key)
+    for (const { type, id = "" } of entry.tags) {
+      const keysById = tags[type] ?? {}
+      keysById[id] = [...(keysById[id] ?? []), key]
+      tags[type] = keysById
+    }
   }
   return { queries, mutations: {}, provided: { tags, keys } } as unknown as ApiState
 }

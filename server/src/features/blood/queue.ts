@@ -71,18 +71,18 @@ export const readQueue = async (deps: Deps, staff: Caller): Promise<BloodQueue> 
     groupsOfOwners(deps, pending),
   ])
 
-  const donorsToTell = ({ bloodGroup, userId }: BloodRequestRow): number =>
+  const countMatchingDonors = ({ bloodGroup, userId }: BloodRequestRow): number =>
     donors
       .filter((group) => donorGroupsFor(bloodGroup).includes(group.bloodGroup))
       .map((group) => group.count - (group.bloodGroup === ownGroups.get(userId) ? 1 : 0))
-      .reduce((sum, others) => sum + others, 0)
+      .reduce((sum, donorCount) => sum + donorCount, 0)
 
   return {
     donors,
     open: unfinished.filter(({ status }) => status === "open").map(present),
     pending: pending.map((request) => ({
       ...present(request),
-      donorsToTell: donorsToTell(request),
+      donorsToTell: countMatchingDonors(request),
       canBePinned: !findListedHospital(deps, request.hospital)?.location,
       duplicates: duplicatesOf(request, unfinished),
     })),

@@ -39,10 +39,12 @@ export const listOpenBloodRequests = async (
     .where(unfinishedAt(now, "open"))
     .orderBy(bloodRequests.deadline)
     .limit(MOST_LISTED)
-  const suited = open.filter((request) => !bloodGroup || canGiveTo(bloodGroup, request.bloodGroup))
-  const present = await createPublicPresenter(deps, caller, suited)
+  const compatible = open.filter(
+    (request) => !bloodGroup || canGiveTo(bloodGroup, request.bloodGroup),
+  )
+  const toPublicRequest = await createPublicPresenter(deps, caller, compatible)
   const from = lat === undefined || lng === undefined ? null : { lat, lng }
-  return mostUrgentFirst(suited.map(present), now, from)
+  return mostUrgentFirst(compatible.map(toPublicRequest), now, from)
 }
 
 export const listOwnRequests = async (

@@ -65,7 +65,7 @@ const extendChain = (before: Chain | undefined, last: Placement): Chain => ({
   cost: (before?.cost ?? 0) + getPlacementCost(last),
 })
 
-const cheaper = (a: Chain | undefined, b: Chain | undefined): Chain | undefined =>
+const selectCheaperChain = (a: Chain | undefined, b: Chain | undefined): Chain | undefined =>
   a && (!b || a.cost <= b.cost) ? a : b
 
 /**
@@ -80,17 +80,20 @@ export const projectStops = (
   // For each segment, the best placing of the stops so far that ends on it.
   let chains: (Chain | undefined)[] = []
   for (const stop of stops) {
-    let earlier: Chain | undefined
+    let bestChain: Chain | undefined
     chains = segments.map(({ from, to }, index) => {
-      const here = chains[index]
-      const movingOn = earlier && extendChain(earlier, project(stop, from, to, 0))
-      earlier = cheaper(earlier, here)
-      if (earlier !== here) return movingOn
-      return cheaper(movingOn, extendChain(here, project(stop, from, to, here?.last.along ?? 0)))
+      const currentChain = chains[index]
+      const advancedChain = bestChain && extendChain(bestChain, project(stop, from, to, 0))
+      bestChain = selectCheaperChain(bestChain, currentChain)
+      if (bestChain !== currentChain) return advancedChain
+      return selectCheaperChain(
+        advancedChain,
+        extendChain(currentChain, project(stop, from, to, currentChain?.last.along ?? 0)),
+      )
     })
   }
   const placements: Placement[] = []
-  for (let chain = chains.reduce(cheaper, undefined); chain; chain = chain.before) {
+  for (let chain = chains.reduce(selectCheaperChain, undefined); chain; chain = chain.before) {
     placements.push(chain.last)
   }
   return placements.reverse()

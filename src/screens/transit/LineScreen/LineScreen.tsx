@@ -39,7 +39,7 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
         </EmptyState>
       )
     }
-    const back = line.directions.find((candidate) => candidate !== way)
+    const oppositeDirection = line.directions.find((candidate) => candidate !== way)
     return (
       <>
         <LineMap line={line} way={way} />
@@ -47,7 +47,10 @@ const LineScreen = ({ navigation, route }: ScreenProps<"Line">): ReactElement =>
           <DirectionSwitch
             line={line}
             way={way}
-            onSwitch={back && (() => navigation.setParams({ direction: back.direction }))}
+            onSwitch={
+              oppositeDirection &&
+              (() => navigation.setParams({ direction: oppositeDirection.direction }))
+            }
           />
           <LiveDataBanner />
           {notices}

@@ -6,7 +6,7 @@ import { buildStreetGraph, indexStreetNetwork } from "./graph.ts"
 import type { StreetEdge, StreetGraph, StreetNetwork, StreetNode, StreetWay } from "./model.ts"
 
 /** Numbers the nodes where ways meet or end. Small integers are faster graph keys than OSM ids. */
-const numberJunctions = (ways: readonly StreetWay[]): Map<NodeId, number> => {
+const indexJunctions = (ways: readonly StreetWay[]): Map<NodeId, number> => {
   const visitedIds = new Set<NodeId>()
   const junctionIds = new Set<NodeId>()
   for (const { nodes } of ways) {
@@ -20,7 +20,7 @@ const numberJunctions = (ways: readonly StreetWay[]): Map<NodeId, number> => {
 }
 
 const splitAtJunctions = (ways: readonly StreetWay[]): StreetEdge[] => {
-  const junctions = numberJunctions(ways)
+  const junctions = indexJunctions(ways)
   const edges: StreetEdge[] = []
   for (const { name, kind, nodes } of ways) {
     let fromId: number | undefined

@@ -102,7 +102,10 @@ export const openArchive = async (bytes: Buffer, report: ImportReport): Promise<
     let rows = 0
     await forEachRecord(entry, (cells) => {
       const columns = header
-      if (!columns) return void (header = readHeader(cells, requiredColumns))
+      if (!columns) {
+        header = readHeader(cells, requiredColumns)
+        return
+      }
       rows += 1
       if (cells.length > columns.length && cells.slice(columns.length).join("").trim()) {
         return report.skipped(`rows of ${table} with more cells than columns`, cells.join(","))

@@ -33,9 +33,9 @@ const DeadlineField = ({ value, onChange, error }: Props): ReactElement => {
         earliest={now}
         latest={now + LONGEST_BLOOD_DEADLINE}
         error={error}
-        onChange={(moment) => {
+        onChange={(deadline) => {
           setPresetHours(null)
-          onChange(moment)
+          onChange(deadline)
         }}
       />
     </>
