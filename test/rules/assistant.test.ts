@@ -2,7 +2,7 @@ import fc from "fast-check"
 import MarkdownIt from "markdown-it"
 import { describe, expect, test } from "vitest"
 import { detectAdviceRequest } from "../../server/src/features/assistant/advice/detect.ts"
-import { parseDayRange } from "../../server/src/features/assistant/retrieval/query.ts"
+import { parseDayRange } from "../../server/src/features/assistant/retrieval/day-range.ts"
 import { truncateText } from "../../server/src/features/assistant/text/format.ts"
 import { detectLanguage } from "../../server/src/features/assistant/text/language.ts"
 import {

@@ -13,7 +13,8 @@ import {
   formatStop,
   formatStopNearPlace,
 } from "./format-buses.ts"
-import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
+import { DATE_PHRASES } from "./day-range.ts"
+import { getSubjectTerms, type Query } from "./query.ts"
 import {
   findLine,
   findNearestStop,

@@ -6,7 +6,8 @@ import { MEDICINE } from "../advice/medical-phrases.ts"
 import { formatDay, formatInstant } from "../text/format.ts"
 import { escapeMarkdown, formatList, joinParagraphs } from "../text/markdown.ts"
 import { compilePhrases } from "../text/phrases.ts"
-import { parseDayRange, type Query } from "./query.ts"
+import { parseDayRange } from "./day-range.ts"
+import type { Query } from "./query.ts"
 import { formatScreenLink } from "./screens.ts"
 
 const MAX_DUTY_COUNT = 8

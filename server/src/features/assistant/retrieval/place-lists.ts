@@ -4,7 +4,8 @@ import { compilePhrases } from "../text/phrases.ts"
 import { findBestMatch } from "./best-match.ts"
 import type { Corpus } from "./documents.ts"
 import { formatSummary } from "./format-documents.ts"
-import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
+import { DATE_PHRASES } from "./day-range.ts"
+import { getSubjectTerms, type Query } from "./query.ts"
 import { formatScreenLink } from "./screens.ts"
 
 const MAX_PLACE_COUNT = 5

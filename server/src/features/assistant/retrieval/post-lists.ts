@@ -3,7 +3,8 @@ import { formatList, joinParagraphs } from "../text/markdown.ts"
 import { compilePhrases } from "../text/phrases.ts"
 import type { Corpus } from "./documents.ts"
 import { formatSummary } from "./format-documents.ts"
-import { DATE_PHRASES, getSubjectTerms, parseDayRange, type Query } from "./query.ts"
+import { DATE_PHRASES, parseDayRange } from "./day-range.ts"
+import { getSubjectTerms, type Query } from "./query.ts"
 import { formatScreenLink } from "./screens.ts"
 
 const MAX_POST_COUNT = 5

@@ -11,7 +11,8 @@ import { getPrayerDay } from "../../prayer/index.ts"
 import { formatDay } from "../text/format.ts"
 import { formatList, joinParagraphs } from "../text/markdown.ts"
 import { compilePhrases } from "../text/phrases.ts"
-import { parseDayRange, type Query } from "./query.ts"
+import { parseDayRange } from "./day-range.ts"
+import type { Query } from "./query.ts"
 import { formatScreenLink } from "./screens.ts"
 
 const PRAYER = compilePhrases(`

@@ -10,7 +10,8 @@ import { describePharmacyDuties } from "./pharmacy-duties.ts"
 import { describePlaceList } from "./place-lists.ts"
 import { describeEvents, describeNews } from "./post-lists.ts"
 import { describePrayerTimes } from "./prayer-times.ts"
-import { DATE_PHRASES, getSubjectTerms, type Query } from "./query.ts"
+import { DATE_PHRASES } from "./day-range.ts"
+import { getSubjectTerms, type Query } from "./query.ts"
 
 /** Asks for more about a subject without naming it. */
 const FOLLOW_UP = compilePhrases(`

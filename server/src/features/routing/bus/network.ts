@@ -1,7 +1,7 @@
 import type { BaseDeps } from "../../../core/deps.ts"
 import { eachInSlices } from "../../../core/slices.ts"
 import { currentTimetable, type Stop, type Timetable } from "../../timetable/index.ts"
-import { buildSpatialIndex } from "../geometry.ts"
+import { buildSpatialIndex } from "../spatial-index.ts"
 import { getWalkingSeconds, MAX_TRANSFER_METRES } from "../rules.ts"
 import type { StreetNetwork } from "../streets/model.ts"
 import { streetStore } from "../streets/store.ts"

@@ -1,6 +1,7 @@
 import createGraph, { type Link, type NodeId } from "ngraph.graph"
 import { eachInSlices } from "../../../core/slices.ts"
-import { buildSpatialIndex, EMPTY_SPATIAL_INDEX, getShapeLength } from "../geometry.ts"
+import { getShapeLength } from "../geometry.ts"
+import { buildSpatialIndex, EMPTY_SPATIAL_INDEX } from "../spatial-index.ts"
 import { FERRY_WAIT_SECONDS, WALKING_METRES_PER_SECOND } from "../rules.ts"
 import type { EdgeSpan, StreetEdge, StreetGraph, StreetNetwork } from "./model.ts"
 

@@ -1,7 +1,7 @@
 import type { Point } from "@meydan/contracts"
 import type { Graph, NodeId } from "ngraph.graph"
 import type { ShapePoint } from "../../timetable/index.ts"
-import type { SpatialIndex } from "../geometry.ts"
+import type { SpatialIndex } from "../spatial-index.ts"
 
 export type StreetKind = "avenue" | "street" | "path" | "steps" | "ferry"
 
