@@ -63,7 +63,10 @@ const waitForFix = (maxAgeMs: number): Promise<Fix> =>
       clearTimeout(graceTimer)
       unsubscribe()
       if (latestFix) resolve(latestFix)
-      else reject(new Error(`No position fix was received within maxAgeMs ${maxAgeMs}`))
+      else
+        reject(
+          new Error(`No position fix newer than maxAgeMs=${maxAgeMs} arrived before the timeout`),
+        )
     }
     const startGracePeriod = (): void => {
       graceTimer ??= setTimeout(settlePromise, GRACE_PERIOD_MS)

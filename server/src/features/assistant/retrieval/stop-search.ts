@@ -1,4 +1,5 @@
 import { metresBetween, type Point } from "@meydan/contracts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import type { Line, Stop, Timetable } from "../../timetable/index.ts"
 import { compilePhrases, normalizeText } from "../text/phrases.ts"
 import { createTextIndex, type Hit, searchTerms, type TextIndex } from "./text-index.ts"
@@ -30,18 +31,13 @@ const GENERIC_WORDS = compilePhrases(`
   meydan*, cadde*, soka[kg]*, bulvar*, mahalle*, kavsa[kg]*, yol*, park*, cami*, muze*, kale*,
   lise*, okul*, fakulte*, sahil*, kent*, evler*, yeni, eski, \\d+`)
 
-const stopIndexes = new WeakMap<Timetable, TextIndex>()
-
 /** One entry per distinct name of a served stop; the name is the entry's id. */
-const getStopIndex = (timetable: Timetable): TextIndex => {
-  const cached = stopIndexes.get(timetable)
-  if (cached) return cached
+const getStopIndex = memoizeByObject((timetable: Timetable): TextIndex => {
   const index = createTextIndex()
   const names = new Set(listServedStops(timetable).map(({ name }) => name))
   index.addAll([...names].map((name) => ({ id: name, title: name })))
-  stopIndexes.set(timetable, index)
   return index
-}
+})
 
 const listServedStops = ({ stops, callsByStop }: Timetable): Stop[] =>
   [...stops.values()].filter(({ id }) => callsByStop.has(id))

@@ -1,13 +1,13 @@
 import { fold, metresBetween, type Point } from "@meydan/contracts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import type { VehicleReport } from "../../../ports/vehicle-feed.ts"
 import { addTo, type Line, type Timetable } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 
 /** "Ç-03", "ç 3" and "C3" are one name. */
 const looseName = (name: string): string =>
   (fold(name).match(/\p{L}+|\d+|\+/gu) ?? []).map((part) => part.replace(/^0+(?=\d)/, "")).join(" ")
 
-const linesByName = derived((timetable: Timetable) => {
+const linesByName = memoizeByObject((timetable: Timetable) => {
   const exact = new Map<string, Line[]>()
   const loose = new Map<string, Line[]>()
   for (const line of timetable.lines.values()) {

@@ -3,6 +3,7 @@ import { type BusFeedProblem, SECOND } from "@meydan/contracts"
 import pLimit from "p-limit"
 import { type Deps, perServer } from "../../../core/deps.ts"
 import type { Stop } from "../../../core/feature.ts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { repeat } from "../../../core/repeat.ts"
 import {
   type FeedReading,
@@ -11,7 +12,6 @@ import {
 } from "../../../ports/vehicle-feed.ts"
 import { createModelStore, createTracker, type Tracker } from "../../predictions/index.ts"
 import { currentTimetable, type Timetable } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { daysAround } from "./dated-trips.ts"
 import { type Fleet, NO_FLEET, processReading } from "./fleet.ts"
 
@@ -33,7 +33,9 @@ export type Watch = {
 export const getModelStore = perServer(() => createModelStore())
 
 const trackers = perServer((deps) =>
-  derived((timetable: Timetable) => createTracker(timetable, deps.town.time, getModelStore(deps))),
+  memoizeByObject((timetable: Timetable) =>
+    createTracker(timetable, deps.town.time, getModelStore(deps)),
+  ),
 )
 
 export const currentTracker = (deps: Deps): Tracker => trackers(deps)(currentTimetable(deps))

@@ -1,8 +1,8 @@
 import { MAX_TRANSIT_ID_LENGTH, metresBetween, MINUTE, type Point } from "@meydan/contracts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { eachInSlices } from "../../../core/slices.ts"
 import type { FeedReading, VehicleReport } from "../../../ports/vehicle-feed.ts"
 import type { Timetable } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { lineOf } from "./line-names.ts"
 
 const FARTHEST_FROM_STOPS_METRES = 20_000
@@ -27,7 +27,7 @@ export type Sighting = Point & {
 
 export type Sightings = ReadonlyMap<string, Sighting>
 
-const boxOf = derived(({ stops }: Timetable) => {
+const boxOf = memoizeByObject(({ stops }: Timetable) => {
   const box = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity }
   for (const { lat, lng } of stops.values()) {
     box.south = Math.min(box.south, lat)

@@ -1,6 +1,6 @@
 import { type Arrival, HOUR, SECOND } from "@meydan/contracts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import type { Pattern, Stop, StopCall } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { keyOf } from "../intake/dated-trips.ts"
 import type { Bus } from "../intake/fleet.ts"
 import { boardingCalls, departuresOf } from "../network/departures.ts"
@@ -95,6 +95,6 @@ const listArrivals = (snapshot: Snapshot, stop: Stop): Arrival[] => {
 }
 
 /** A stop's live and timetabled arrivals in one list, soonest first. */
-export const arrivalsIn = derived((snapshot: Snapshot) =>
-  derived((stop: Stop) => listArrivals(snapshot, stop)),
+export const arrivalsIn = memoizeByObject((snapshot: Snapshot) =>
+  memoizeByObject((stop: Stop) => listArrivals(snapshot, stop)),
 )

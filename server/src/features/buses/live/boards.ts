@@ -1,7 +1,7 @@
 import { type Arrival, fold, matchesSearch, type StopBoard } from "@meydan/contracts"
 import type { Deps } from "../../../core/deps.ts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import type { Stop } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { presentStop } from "../network/present.ts"
 import { arrivalsIn } from "./arrivals.ts"
 import { currentSnapshot, type Snapshot } from "./snapshot.ts"
@@ -18,8 +18,8 @@ const limitArrivals = (arrivals: Arrival[]): Arrival[] =>
         arrivals.findIndex((other) => other.lineId === lineId && other.headsign === headsign),
   )
 
-const getBoardCache = derived((snapshot: Snapshot) =>
-  derived((stop: Stop): StopBoard => ({
+const getBoardCache = memoizeByObject((snapshot: Snapshot) =>
+  memoizeByObject((stop: Stop): StopBoard => ({
     stop: presentStop(snapshot.timetable, stop),
     arrivals: limitArrivals(arrivalsIn(snapshot)(stop)),
   })),

@@ -9,23 +9,23 @@ import {
 } from "@meydan/contracts"
 import { z } from "zod"
 import { AppError } from "../../../core/errors.ts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { endpoint } from "../../../http/endpoint.ts"
 import { prepareJson } from "../../../http/prepared-json.ts"
 import type { Stop } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { arrivalsIn } from "./arrivals.ts"
 import { stopBoards } from "./boards.ts"
 import { presentStatus, presentVehicle, presentVehicleDetail } from "./present.ts"
 import { currentSnapshot, requireLiveSnapshot, type Snapshot } from "./snapshot.ts"
 
-const preparedVehicles = derived((snapshot: Snapshot) =>
+const preparedVehicles = memoizeByObject((snapshot: Snapshot) =>
   prepareJson(snapshot.buses.map((bus) => presentVehicle(snapshot, bus))),
 )
 
-const preparedStatus = derived((snapshot: Snapshot) => prepareJson(presentStatus(snapshot)))
+const preparedStatus = memoizeByObject((snapshot: Snapshot) => prepareJson(presentStatus(snapshot)))
 
-const preparedArrivals = derived((snapshot: Snapshot) =>
-  derived((stop: Stop) => prepareJson(arrivalsIn(snapshot)(stop))),
+const preparedArrivals = memoizeByObject((snapshot: Snapshot) =>
+  memoizeByObject((stop: Stop) => prepareJson(arrivalsIn(snapshot)(stop))),
 )
 
 export const liveEndpoints = [

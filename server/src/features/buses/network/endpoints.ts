@@ -8,22 +8,22 @@ import {
 } from "@meydan/contracts"
 import { z } from "zod"
 import { AppError } from "../../../core/errors.ts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { endpoint } from "../../../http/endpoint.ts"
 import { prepareJson } from "../../../http/prepared-json.ts"
 import { currentTimetable, type Timetable } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 import { stopTimetable } from "./departures.ts"
 import { describeLine } from "./line-detail.ts"
 import { byName, presentLine, presentStop } from "./present.ts"
 import { usualServiceDay } from "./service-hours.ts"
 
-const preparedLines = derived((timetable: Timetable) =>
+const preparedLines = memoizeByObject((timetable: Timetable) =>
   prepareJson(
     [...timetable.lines.values()].sort(byName).map((line) => presentLine(timetable, line)),
   ),
 )
 
-const preparedStops = derived((timetable: Timetable) =>
+const preparedStops = memoizeByObject((timetable: Timetable) =>
   prepareJson([...timetable.stops.values()].map((stop) => presentStop(timetable, stop))),
 )
 

@@ -1,6 +1,6 @@
 import type { Direction } from "@meydan/contracts"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import type { Pattern, Timetable } from "../../timetable/index.ts"
-import { derived } from "../derived.ts"
 
 const weightOf = ({ trips, stops }: Pattern): number => trips.length * stops.length
 
@@ -16,8 +16,8 @@ export const mainPattern = (
     .sort((a, b) => weightOf(b) - weightOf(a))[0]
 
 /** For each call of a pattern, its place among the main pattern's stops, if it has one. */
-const rungsIn = derived((timetable: Timetable) =>
-  derived((pattern: Pattern) => {
+const rungsIn = memoizeByObject((timetable: Timetable) =>
+  memoizeByObject((pattern: Pattern) => {
     const ladder = (mainPattern(timetable, pattern.line.id, pattern.direction) ?? pattern).stops
     let reached = -1
     return pattern.stops.map(({ stop }) => {

@@ -1,9 +1,9 @@
 import bindings, { type transit_realtime as Realtime } from "gtfs-realtime-bindings"
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { Envelope } from "../../../adapters/bus-feed/gtfs-realtime.ts"
 import type { Deps } from "../../../core/deps.ts"
 import { eachInSlices } from "../../../core/slices.ts"
 import { type Endpoint, endpoint } from "../../../http/endpoint.ts"
-import { derived } from "../derived.ts"
 import { currentSnapshot, requireLiveSnapshot, type Snapshot } from "../live/snapshot.ts"
 import { getActiveNotices } from "../notices/read.ts"
 import { alertEntity, generateTripUpdates, inSeconds, positionEntities } from "./entities.ts"
@@ -27,11 +27,11 @@ const encodeFeed = async (
   return Envelope.encode({ header, entities: encodedEntities }).finish()
 }
 
-const getPositionsFeed = derived((snapshot: Snapshot) =>
+const getPositionsFeed = memoizeByObject((snapshot: Snapshot) =>
   encodeFeed(snapshot, positionEntities(snapshot)),
 )
 
-const getTripUpdatesFeed = derived((snapshot: Snapshot) =>
+const getTripUpdatesFeed = memoizeByObject((snapshot: Snapshot) =>
   encodeFeed(snapshot, generateTripUpdates(snapshot)),
 )
 

@@ -1,3 +1,4 @@
+import { memoizeByObject } from "../../../core/memoize.ts"
 import { clamp } from "../../../core/math.ts"
 import type { Pattern } from "../../timetable/index.ts"
 import { findLowerBound } from "../math.ts"
@@ -47,16 +48,8 @@ const buildSegments = ({ stops }: Pattern): Segment[] =>
     ]
   })
 
-const segmentCache = new WeakMap<Pattern, Segment[]>()
-
 /** Contiguous segments from the arrival at the first stop to the arrival at the last. */
-export const getSegments = (pattern: Pattern): Segment[] => {
-  const cached = segmentCache.get(pattern)
-  if (cached) return cached
-  const segments = buildSegments(pattern)
-  segmentCache.set(pattern, segments)
-  return segments
-}
+export const getSegments = memoizeByObject(buildSegments)
 
 /** Index of the first segment that a bus at `along` has not left, or the segment count. */
 export const getSegmentIndex = (pattern: Pattern, along: number): number =>
