@@ -2,7 +2,7 @@ import { SECOND, type Tokens } from "@meydan/contracts"
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios"
 import type { Device } from "device/Device"
 import i18n from "locales/i18n"
-import { learnServerTime } from "./serverClock"
+import { restoreClockOffset, updateClockOffset } from "./serverClock"
 import { createVault } from "./vault"
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND
@@ -21,6 +21,7 @@ const isUnauthorised = (error: unknown): boolean =>
   isAxiosError(error) && error.response?.status === 401
 
 export const createClient = (device: Device, onSessionExpired: () => void): Client => {
+  restoreClockOffset(device.storage)
   const vault = createVault(device.storage)
   const http = axios.create({ baseURL: device.apiUrl, timeout: REQUEST_TIMEOUT_MS })
   let refreshing: Promise<void> | undefined
@@ -39,7 +40,7 @@ export const createClient = (device: Device, onSessionExpired: () => void): Clie
         ...(config.headers as Record<string, string> | undefined),
       },
     })
-    learnServerTime(response.headers.date, sentAt)
+    updateClockOffset(device.storage, response.headers.date, sentAt)
     return response
   }
 

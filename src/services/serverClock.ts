@@ -1,13 +1,16 @@
 import { SECOND } from "@meydan/contracts"
+import type { Device } from "device/Device"
 
-/** A `Date` header counts whole seconds, so smaller differences say nothing about the phone. */
-const TOLERANCE = 2 * SECOND
+/** A `Date` header has one-second resolution, so smaller differences are not clock errors. */
+const TOLERANCE_MS = 2 * SECOND
+const STORAGE_KEY = "clockOffsetMs"
 
-let serverLead = 0
+/** Server time minus phone time. */
+let offsetMs = 0
 const listeners = new Set<() => void>()
 
-export const byServerClock = (phoneEpoch: number): number => phoneEpoch + serverLead
-export const byPhoneClock = (serverEpoch: number): number => serverEpoch - serverLead
+export const byServerClock = (phoneEpoch: number): number => phoneEpoch + offsetMs
+export const byPhoneClock = (serverEpoch: number): number => serverEpoch - offsetMs
 
 /** The time by the server's clock, in epoch milliseconds, however wrong the phone's is. */
 export const serverNow = (): number => byServerClock(Date.now())
@@ -17,11 +20,22 @@ export const onClockCorrection = (listener: () => void): (() => void) => {
   return () => listeners.delete(listener)
 }
 
-/** The header was written between `sentAt` (by the phone's clock) and now. */
-export const learnServerTime = (dateHeader: unknown, sentAt: number): void => {
-  const stamped = Date.parse(String(dateHeader))
-  const plausible = stamped > sentAt + serverLead - TOLERANCE && stamped < serverNow() + TOLERANCE
-  if (Number.isNaN(stamped) || plausible) return
-  serverLead = stamped + SECOND / 2 - Date.now()
+/** Loads the last measured offset, which applies until the first response after a restart. */
+export const restoreClockOffset = (storage: Device["storage"]): void => {
+  offsetMs = Number(storage.get(STORAGE_KEY) ?? 0)
+}
+
+/** The server wrote `dateHeader` between `sentAt` (by the phone's clock) and now. */
+export const updateClockOffset = (
+  storage: Device["storage"],
+  dateHeader: unknown,
+  sentAt: number,
+): void => {
+  const serverTime = Date.parse(String(dateHeader))
+  const isWithinTolerance =
+    serverTime > byServerClock(sentAt) - TOLERANCE_MS && serverTime < serverNow() + TOLERANCE_MS
+  if (Number.isNaN(serverTime) || isWithinTolerance) return
+  offsetMs = serverTime + SECOND / 2 - Date.now()
+  storage.set(STORAGE_KEY, String(offsetMs))
   listeners.forEach((listener) => listener())
 }

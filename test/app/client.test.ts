@@ -74,3 +74,14 @@ it("keeps time by the server's clock", async () => {
   await signedInClient().send({ url: "/me" })
   expect(new Date(serverNow()).toISOString()).toMatch(/^2026-03-17T07:00/)
 })
+
+it("restores the server clock offset after an offline restart", async () => {
+  await signedInClient().send({ url: "/me" })
+  vi.resetModules()
+  const restartedClient = await import("../../src/services/client")
+  const restartedClock = await import("../../src/services/serverClock")
+
+  restartedClient.createClient({ storage: new Map(Object.entries(stored)) }, expired)
+
+  expect(new Date(restartedClock.serverNow()).toISOString()).toMatch(/^2026-03-17T07:00/)
+})
