@@ -4,7 +4,7 @@ import { beforeEach, expect, it, vi } from "vitest"
 import { accountApi } from "../../src/services/api/account"
 import { createCore } from "../../src/store"
 import { deliverDraft } from "../../src/store/drafts/deliver"
-import { blankDraft } from "../../src/store/drafts/draft"
+import { createEmptyDraft } from "../../src/store/drafts/draft"
 import { selectOwnDrafts } from "../../src/store/drafts/selectors"
 import { draftWritten } from "../../src/store/drafts/slice"
 import { signedOut } from "../../src/store/session/slice"
@@ -30,7 +30,7 @@ const deliver = ({ key }) => store.dispatch(deliverDraft({ key, onProgress: () =
 const writeDraft = async () => {
   const photos = [randomUUID(), randomUUID()]
   for (const photo of photos) files.set(photo, await plainPicture().jpeg().toBuffer())
-  const draft = blankDraft(store.getState().session.user.id)
+  const draft = createEmptyDraft(store.getState().session.user.id)
   const typed = { title: "Kırık bank", description: "Parktaki bank kırılmış.", category: "parks" }
   draft.form = { ...draft.form, ...typed, point: { lat: 40.15, lng: 26.41 }, photos }
   store.dispatch(draftWritten(draft))

@@ -49,3 +49,21 @@ test("a resident earns a quiz's reward by answering it", async ({ phone, server 
   await expect(page.text("Complete · 20 points")).toBeVisible()
   expect(await balanceOf(await server.as("resident"))).toBe(QUIZ.reward)
 })
+
+test("a suggestion task opens the request form with Suggestion selected", async ({
+  phone,
+  server,
+}) => {
+  const staff = await server.as("staff")
+  const { body: task } = await staff.post("/tasks", {
+    kind: "request",
+    requestKind: "suggestion",
+    title: "Share an idea",
+    reward: 20,
+  })
+  const page = await phone({ as: "resident", open: `tasks/${task.id}` })
+
+  await page.button("Talep oluştur").click()
+
+  await expect(page.radio("Öneri")).toBeChecked()
+})

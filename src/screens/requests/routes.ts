@@ -1,3 +1,4 @@
+import type { RequestKind } from "@meydan/contracts"
 import type { Route, Routes } from "navigation/route"
 import AnswerRequestScreen from "./AnswerRequestScreen/AnswerRequestScreen"
 import CivicRequestScreen from "./CivicRequestScreen/CivicRequestScreen"
@@ -9,7 +10,7 @@ import RequestQueueScreen from "./RequestQueueScreen/RequestQueueScreen"
 
 export type RequestsParams = {
   CivicRequests: undefined
-  NewCivicRequest: { draftKey?: string } | undefined
+  NewCivicRequest: { draftKey?: string; kind?: RequestKind } | undefined
   CivicRequest: { id: string }
   EditCivicRequest: { id: string }
   RequestQueue: undefined

@@ -2,6 +2,7 @@ import {
   type NewRequest,
   pointSchema,
   type RequestCategory,
+  type RequestKind,
   requestPhotos,
   requestTextSchema,
   saying,
@@ -39,10 +40,10 @@ export type Draft = {
   waiting: boolean
 }
 
-export const blankDraft = (ownerId: string): Draft => ({
+export const createEmptyDraft = (ownerId: string, kind: RequestKind = "problem"): Draft => ({
   key: uuid.v4(),
   ownerId,
-  form: { kind: "problem", title: "", description: "", point: null, photos: [] },
+  form: { kind, title: "", description: "", point: null, photos: [] },
   uploaded: {},
   waiting: false,
 })

@@ -1,33 +1,37 @@
+import { requestKindSchema } from "@meydan/contracts"
 import { useAppSelector } from "hooks/useStore"
 import { useUser } from "hooks/useUser"
 import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useEffect, useState } from "react"
-import { blankDraft } from "store/drafts/draft"
+import { createEmptyDraft } from "store/drafts/draft"
 import { selectOwnDrafts } from "store/drafts/selectors"
 import DraftEditor from "./components/DraftEditor"
 
-/** Opens the named draft, or else the latest unfinished one, or else a blank. */
+/** Opens the draft `draftKey`, else the latest unsent draft (of `kind`, if given), else a new one. */
 const NewCivicRequestScreen = ({
   navigation,
   route,
 }: ScreenProps<"NewCivicRequest">): ReactElement => {
   const ownerId = useUser()?.id ?? ""
   const drafts = useAppSelector(selectOwnDrafts)
-  const [start, setStart] = useState(
+  // A deep link can supply any string as `kind`.
+  const kind = requestKindSchema.safeParse(route.params?.kind).data
+  const [initialDraft, setInitialDraft] = useState(
     () =>
       drafts.find(({ key }) => key === route.params?.draftKey) ??
-      drafts.find(({ waiting }) => !waiting) ??
-      blankDraft(ownerId),
+      drafts.find(({ waiting, form }) => !waiting && (!kind || form.kind === kind)) ??
+      createEmptyDraft(ownerId, kind),
   )
+  const draftKey = initialDraft.key
 
-  // An expired sign-in unmounts this screen. The route then leads its owner back to the same draft.
-  useEffect(() => navigation.setParams({ draftKey: start.key }), [navigation, start.key])
+  // An expired session unmounts this screen. `draftKey` reopens the same draft after sign-in.
+  useEffect(() => navigation.setParams({ draftKey }), [navigation, draftKey])
 
   return (
     <DraftEditor
-      key={start.key}
-      start={start}
-      onStartOver={() => setStart(blankDraft(ownerId))}
+      key={draftKey}
+      start={initialDraft}
+      onStartOver={() => setInitialDraft(createEmptyDraft(ownerId, kind))}
       onSent={({ id }) => navigation.isFocused() && navigation.replace("CivicRequest", { id })}
       onLeftWaiting={() => navigation.isFocused() && navigation.popTo("CivicRequests")}
     />

@@ -10,6 +10,7 @@ type Action = { label: string; onPress: () => void }
 export const useNextAction = ({
   id,
   kind,
+  requestKind,
   places,
   progress,
   completion,
@@ -34,7 +35,9 @@ export const useNextAction = ({
   if (kind === "request") {
     return isStarted
       ? createAction("tasks_request_follow", () => navigation.navigate("CivicRequests"))
-      : createAction("tasks_request_new", () => navigation.navigate("NewCivicRequest"))
+      : createAction("tasks_request_new", () =>
+          navigation.navigate("NewCivicRequest", { kind: requestKind ?? undefined }),
+        )
   }
   const nextPlace = places.find(({ visited }) => !visited)
   return (
