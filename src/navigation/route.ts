@@ -12,4 +12,4 @@ export type Route = {
   access?: { for: "signedIn" | "staff" | "merchant"; title: TextKey }
 }
 
-export type Routes<Params> = { [Name in keyof Params]?: Route }
+export type Routes<Params> = { [Name in keyof Params]: Route }
