@@ -8,6 +8,9 @@ import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+/** Above this scale, one long word does not fit between the buttons of a 320-point screen. */
+const MAX_TITLE_FONT_SCALE = 1.5
+
 export type HeaderProps = {
   title?: string
   subtitle?: string
@@ -48,13 +51,14 @@ const ScreenHeader = ({
           />
         )}
       </View>
-      <View className="flex-1">
+      <View className={centre ? "flex-1" : "shrink grow"}>
         {centre}
         {title && !centre ? (
           <AppText
             role="heading"
             variant={leading === "none" ? "tab" : "header"}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             className="text-center"
           >
             {title}
@@ -66,9 +70,12 @@ const ScreenHeader = ({
           </AppText>
         ) : null}
       </View>
-      <View className={clsx("flex-row justify-end", centre ? "min-w-1.5" : "min-w-11")}>
-        {trailing}
-      </View>
+      {trailing ? (
+        <View className="min-w-11 flex-row justify-end">{trailing}</View>
+      ) : (
+        // This spacer centres the title, and collapses before a long title wraps.
+        <View className={centre ? "w-1.5" : "w-11 shrink-[100000]"} />
+      )}
     </View>
   )
 }

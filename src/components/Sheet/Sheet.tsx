@@ -18,7 +18,14 @@ import { shadows } from "theme"
 const GAP_ABOVE = 24
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel={null}
+  />
 )
 
 // The library's own handle and ground announce themselves in English, as sliders.
