@@ -2,6 +2,7 @@ import {
   type Day,
   durationText,
   epochOf,
+  formatPhone,
   HOUR,
   inLanguage,
   type Instant,
@@ -80,7 +81,7 @@ export const createFormat = (language: Language, time: TownTime): Format => {
     distance: (metres) =>
       metres < 995 ? `${Math.round(metres / 10) * 10} m` : `${numbers.format(metres / 1000)} km`,
     number: (value) => numbers.format(value),
-    phone: (e164) => e164.replace(/^\+90(\d{3})(\d{3})(\d{2})(\d{2})$/, "0$1 $2 $3 $4"),
+    phone: formatPhone,
     capitals: (text) => toLocaleUpperCase(language, text),
     content: (turkish, english) => inLanguage(language, turkish, english),
   }

@@ -126,6 +126,10 @@ describe("live data", () => {
     )
   })
 
+  test("a phone number has the same format as on the app's screens", async () => {
+    expect(await getAnswer("Nöbetçi eczane nerede?")).toContain("[0286 217 00 01]")
+  })
+
   test("an expired rota is not shown", async () => {
     setClock("2026-03-18T08:31:00+03:00")
     expect(await getAnswer("Nöbetçi eczane nerede?")).toContain("nöbet listesi bulamadım")

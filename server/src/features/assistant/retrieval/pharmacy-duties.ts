@@ -1,5 +1,4 @@
-import type { Language, PharmacyDuty } from "@meydan/contracts"
-import { parsePhoneNumberFromString } from "libphonenumber-js/max"
+import { formatPhone, type Language, type PharmacyDuty } from "@meydan/contracts"
 import type { Deps } from "../../../core/deps.ts"
 import { getDutiesAt } from "../../pharmacies/index.ts"
 import { MEDICINE } from "../advice/medical-phrases.ts"
@@ -35,11 +34,10 @@ const TEXT = {
 }
 
 const formatDuty = ({ town }: Deps, duty: PharmacyDuty, language: Language): string => {
-  const phone = parsePhoneNumberFromString(duty.phone)?.formatNational() ?? duty.phone
   const lines = [
     `**${escapeMarkdown(duty.pharmacyName)}**`,
     duty.address && escapeMarkdown(duty.address),
-    `[${phone}](tel:${duty.phone})`,
+    `[${formatPhone(duty.phone)}](tel:${duty.phone})`,
     TEXT[language].formatEnd(formatInstant(town.time, duty.dutyEnd, language)),
   ]
   // Two trailing spaces are a Markdown line break; the indent keeps the lines in one list item.
