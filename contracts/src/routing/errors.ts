@@ -3,12 +3,12 @@ import type { ErrorTable } from "../core/errors.ts"
 export const routingErrors = {
   start_outside_town: {
     status: 422,
-    tr: "Başlangıç noktası {town} dışında. Yalnızca kent içinde rota oluşturabiliyoruz.",
+    tr: "Başlangıç noktası {town} dışında. Yalnızca şehir içinde rota oluşturabiliyoruz.",
     en: "The starting point is outside {town}. We can only plan routes within the town.",
   },
   destination_outside_town: {
     status: 422,
-    tr: "Varış noktası {town} merkezine çok uzak. Yalnızca kent içinde rota oluşturabiliyoruz.",
+    tr: "Varış noktası {town} merkezine çok uzak. Yalnızca şehir içinde rota oluşturabiliyoruz.",
     en: "The destination is outside {town}. We can only plan routes within the town.",
   },
   no_timetable: {

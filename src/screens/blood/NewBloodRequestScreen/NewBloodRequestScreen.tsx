@@ -41,7 +41,7 @@ const NewBloodRequestScreen = ({ navigation }: ScreenProps<"NewBloodRequest">): 
       footer={
         <>
           {Object.keys(errors).length > 0 && (
-            <FailureNotice error={form.failure ?? t("blood_check_fields")} />
+            <FailureNotice error={form.failure ?? t("editor_check_fields")} />
           )}
           <Button
             large

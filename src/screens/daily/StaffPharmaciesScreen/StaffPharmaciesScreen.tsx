@@ -3,6 +3,7 @@ import RecordRow from "components/RecordRow/RecordRow"
 import Screen from "components/Screen/Screen"
 import Segments from "components/Segments/Segments"
 import { useFormat } from "hooks/useFormat"
+import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -32,7 +33,7 @@ const StaffPharmaciesScreen = ({ navigation }: ScreenProps<"StaffPharmacies">): 
     <Screen
       layout="fixed"
       title={t("staff_menu_pharmacies")}
-      footer={<Button large writes {...mainAction} />}
+      footer={<Button large writes icon={Plus} {...mainAction} />}
     >
       <View className="px-4 pb-1 pt-3">
         <Segments

@@ -7,6 +7,7 @@ import Screen from "components/Screen/Screen"
 import { useFormat } from "hooks/useFormat"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import Newspaper from "lucide-react-native/icons/newspaper"
+import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -30,7 +31,9 @@ const StaffPostsScreen = ({ route, navigation }: ScreenProps<keyof typeof LISTS>
       layout="fixed"
       title={t(`feed_filter_${type}`)}
       updatedAt={query.fulfilledTimeStamp}
-      footer={<Button large writes label={t(`feed_new_${type}`)} onPress={() => edit()} />}
+      footer={
+        <Button large writes icon={Plus} label={t(`feed_new_${type}`)} onPress={() => edit()} />
+      }
     >
       <PagedList
         query={query}

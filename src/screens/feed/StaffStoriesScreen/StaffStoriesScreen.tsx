@@ -8,6 +8,7 @@ import RowPicture from "components/RowPicture/RowPicture"
 import Screen from "components/Screen/Screen"
 import { useFormat } from "hooks/useFormat"
 import Images from "lucide-react-native/icons/images"
+import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -28,6 +29,7 @@ const StaffStoriesScreen = ({ navigation }: ScreenProps<"StaffStories">): ReactE
         <Button
           large
           writes
+          icon={Plus}
           label={t("story_new")}
           onPress={() => navigation.navigate("StoryEditor")}
         />

@@ -8,6 +8,7 @@ import Screen from "components/Screen/Screen"
 import SearchPill from "components/SearchPill/SearchPill"
 import { useFormat } from "hooks/useFormat"
 import Landmark from "lucide-react-native/icons/landmark"
+import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -30,6 +31,7 @@ const StaffPlacesScreen = ({ navigation }: ScreenProps<"StaffPlaces">): ReactEle
         <Button
           large
           writes
+          icon={Plus}
           label={t("guide_new")}
           onPress={() => navigation.navigate("PlaceEditor")}
         />

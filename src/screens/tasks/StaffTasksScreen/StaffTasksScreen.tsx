@@ -7,6 +7,7 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Sheet from "components/Sheet/Sheet"
 import ListChecks from "lucide-react-native/icons/list-checks"
+import Plus from "lucide-react-native/icons/plus"
 import type { ScreenProps } from "navigation/types"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -24,7 +25,15 @@ const StaffTasksScreen = ({ navigation }: ScreenProps<"StaffTasks">): ReactEleme
       layout="fixed"
       title={t("tasks_title")}
       updatedAt={query.fulfilledTimeStamp}
-      footer={<Button large writes label={t("tasks_new")} onPress={() => setKindSheetOpen(true)} />}
+      footer={
+        <Button
+          large
+          writes
+          icon={Plus}
+          label={t("tasks_new")}
+          onPress={() => setKindSheetOpen(true)}
+        />
+      }
     >
       <QueryView query={query}>
         {(tasks) => (

@@ -37,7 +37,7 @@ const AccountRows = ({ user }: { user: User }): ReactElement => {
       />
       <MenuRow
         icon={Megaphone}
-        label={t("profile_requests")}
+        label={t("requests_title")}
         onPress={() => navigation.navigate("CivicRequests")}
       />
       <MenuRow
