@@ -109,6 +109,15 @@ describe("refusals", () => {
   })
 })
 
+test("a rejected file counts towards the hourly upload limit", async () => {
+  const uploader = await server.user()
+  await uploadPhoto(uploader)
+  await server.query("update quotas set used = 119 where key = $1", [`uploads:${uploader.id}`])
+
+  expect((await sendFile(uploader, Buffer.from("text"))).status).toBe(415)
+  expect((await sendFile(uploader, Buffer.from("text"))).status).toBe(429)
+})
+
 test("a public picture needs no token and may be cached; an upload is neither", async () => {
   const { deps } = server
   const id = await storePicture(deps, deps.db, Buffer.from(SVG), { ownerId: null, isPublic: true })

@@ -2,7 +2,7 @@ import { idParamsSchema, mediaQuerySchema, uploadedSchema } from "@meydan/contra
 import { AppError } from "../../core/errors.ts"
 import { endpoint, type HttpContext } from "../../http/endpoint.ts"
 import { readPicture } from "./read.ts"
-import { uploadPhoto } from "./upload.ts"
+import { requireUploadQuota, uploadPhoto } from "./upload.ts"
 
 const MOST_FILE_BYTES = 20 * 1024 * 1024
 const ROOM_FOR_FORM = 1024
@@ -26,7 +26,10 @@ export const endpoints = [
       reply: uploadedSchema,
       status: 201,
     },
-    async ({ deps, caller, c }) => uploadPhoto(deps, caller, await fileOf(c)),
+    async ({ deps, caller, c }) => {
+      await requireUploadQuota(deps, caller)
+      return uploadPhoto(deps, caller, await fileOf(c))
+    },
   ),
   endpoint(
     {
