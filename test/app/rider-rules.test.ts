@@ -5,6 +5,7 @@ import {
   asArrivals,
   byHour,
   byService,
+  mergeServiceDays,
   minutesUntil,
   timetableOn,
   upcomingAt,
@@ -63,6 +64,11 @@ describe("coming buses", () => {
       { arrivesAt: "2026-03-19T04:00:00.000Z", live: false, lastBus: false },
       { arrivesAt: "2026-03-19T21:40:00.000Z", live: false, lastBus: true },
     ])
+  })
+
+  test("cached departures include the previous service day's remaining trips", () => {
+    const cachedDepartures = mergeServiceDays([bus(-30), bus(10)], [bus(5), bus(360)])
+    expect(upcomingAt(NOW, undefined, cachedDepartures)).toEqual([bus(5), bus(10), bus(360)])
   })
 
   test("a frequent line does not crowd out a rare one", () => {

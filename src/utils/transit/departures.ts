@@ -39,6 +39,16 @@ export const asArrivals = (rows: StopTimetable["rows"]): Arrival[] =>
     )
     .sort((a, b) => epochOf(a.arrivesAt) - epochOf(b.arrivesAt))
 
+/** Both service days' departures in time order, or `undefined` if today's are unknown. */
+export const mergeServiceDays = (
+  yesterdayDepartures: Arrival[] = [],
+  todayDepartures?: Arrival[],
+): Arrival[] | undefined =>
+  todayDepartures &&
+  [...yesterdayDepartures, ...todayDepartures].sort(
+    (a, b) => epochOf(a.arrivesAt) - epochOf(b.arrivesAt),
+  )
+
 /** The server's last word on a stop. */
 export type Answer = { arrivals: Arrival[]; at: number }
 

@@ -11,7 +11,7 @@ import { View } from "react-native"
 import { colors } from "theme"
 import { byService } from "utils/transit/departures"
 import { type Source, sourceOf, useBusWords } from "../hooks/useBusWords"
-import { type Boards, useUpcoming } from "../hooks/useStopBoards"
+import { type Boards, useUpcomingArrivals } from "../hooks/useStopBoards"
 import SourceMark from "./SourceMark"
 
 /** A rider saves a stop for one line, which need not be among the soonest. */
@@ -81,7 +81,9 @@ const StopSummary = ({ stop, boards, lineId, onPress }: Props): ReactElement => 
   const words = useBusWords()
   const saved = useAppSelector((state) => state.rider.favouriteStopIds.includes(stop.id))
   const { now, error } = boards
-  const arrivals = useUpcoming(stop.id, boards)?.filter((bus) => !lineId || bus.lineId === lineId)
+  const arrivals = useUpcomingArrivals(stop.id, boards)?.filter(
+    (bus) => !lineId || bus.lineId === lineId,
+  )
 
   const rows = byService(arrivals ?? [])
     .slice(0, MAX_LINE_COUNT[saved ? "saved" : "other"])

@@ -1,4 +1,4 @@
-import { type Arrival, MAX_STOPS_PER_CALL } from "@meydan/contracts"
+import { type Arrival, type Day, MAX_STOPS_PER_CALL, shiftDay } from "@meydan/contracts"
 import { usePolling } from "hooks/usePolling"
 import { useRefetchOnReturn } from "hooks/useRefetchOnReturn"
 import { useAppSelector } from "hooks/useStore"
@@ -7,7 +7,13 @@ import { useMemo } from "react"
 import { shallowEqual } from "react-redux"
 import { transitApi, useStopBoardsQuery } from "services/api/transit"
 import { byServerClock } from "services/serverClock"
-import { type Answer, asArrivals, timetableOn, upcomingAt } from "utils/transit/departures"
+import {
+  type Answer,
+  asArrivals,
+  mergeServiceDays,
+  timetableOn,
+  upcomingAt,
+} from "utils/transit/departures"
 import { useBusClock } from "./useBusClock"
 
 export type Boards = {
@@ -40,11 +46,23 @@ export const useStopBoards = (stopIds: string[], interval: number): Boards => {
   return { now, answerFor, error, refetch }
 }
 
-/** One stop's coming buses. With the server out of reach, they come from its kept timetable. */
-export const useUpcoming = (stopId: string, boards: Boards): Arrival[] | undefined => {
-  const day = useTown().time.dayOf(boards.now)
-  const { currentData } = transitApi.endpoints.stopTimetable.useQueryState({ stopId, day })
-  const kept = boards.error ? currentData : undefined
-  const timetabled = useMemo(() => kept && asArrivals(timetableOn(day, kept)), [kept, day])
-  return upcomingAt(boards.now, boards.answerFor(stopId), timetabled)
+const useCachedDepartures = (stopId: string, day: Day, skip: boolean): Arrival[] | undefined => {
+  const { currentData } = transitApi.endpoints.stopTimetable.useQueryState(
+    { stopId, day },
+    { skip },
+  )
+  return useMemo(() => currentData && asArrivals(timetableOn(day, currentData)), [currentData, day])
+}
+
+/** One stop's upcoming arrivals. While the server is unreachable, they come from cached timetables. */
+export const useUpcomingArrivals = (stopId: string, boards: Boards): Arrival[] | undefined => {
+  const today = useTown().time.dayOf(boards.now)
+  const todayDepartures = useCachedDepartures(stopId, today, !boards.error)
+  // Trips after midnight belong to the previous service day.
+  const yesterdayDepartures = useCachedDepartures(stopId, shiftDay(today, -1), !boards.error)
+  const cachedDepartures = useMemo(
+    () => mergeServiceDays(yesterdayDepartures, todayDepartures),
+    [yesterdayDepartures, todayDepartures],
+  )
+  return upcomingAt(boards.now, boards.answerFor(stopId), cachedDepartures)
 }

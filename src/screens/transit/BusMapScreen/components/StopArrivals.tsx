@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { worthListing } from "utils/transit/departures"
 import { canRemindOf, REMINDER_MINUTES } from "utils/transit/reminders"
-import { useStopBoards, useUpcoming } from "../../hooks/useStopBoards"
+import { useStopBoards, useUpcomingArrivals } from "../../hooks/useStopBoards"
 import { useReminders } from "../useReminders"
 import ArrivalRow from "./ArrivalRow"
 import SheetFallback from "./SheetFallback"
@@ -22,7 +22,7 @@ const StopArrivals = ({ stop, onFollow }: Props): ReactElement => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const boards = useStopBoards([stop.id], BUS_REFRESH_INTERVAL)
-  const arrivals = useUpcoming(stop.id, boards)
+  const arrivals = useUpcomingArrivals(stop.id, boards)
   const reminders = useReminders(stop, arrivals ?? [], boards.now)
 
   if (!arrivals) return <SheetFallback query={boards} />
