@@ -13,3 +13,8 @@ test("a slow call shows a spinner, then a retry; a crash shows a way back", asyn
   await expect(page.tab("Home")).toBeVisible()
   expect(await page.handovers()).toMatchObject([{ kind: "crash" }])
 })
+
+test("a link to a deleted record says that it was not found", async ({ phone }) => {
+  const page = await phone({ lang: "en", open: "news/00000000-0000-4000-8000-000000000000" })
+  await expect(page.text("It may have been removed")).toBeVisible()
+})

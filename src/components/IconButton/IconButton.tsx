@@ -1,8 +1,7 @@
 import clsx from "clsx"
-import AppText from "components/AppText/AppText"
 import Tap from "components/Tap/Tap"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { Text, View } from "react-native"
 import { colors, shadows, type Tone } from "theme"
 import type { Icon } from "types/icon"
 
@@ -42,9 +41,13 @@ const IconButton = ({
     <Glyph size={floating ? 20 : 24} color={colors[tone]} fill={filled ? colors[tone] : "none"} />
     {count > 0 && (
       <View className="absolute right-0 top-0.5 min-h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1">
-        <AppText variant="caption" weight={700} tone="surface">
+        {/* A scaled badge would cover the icon. */}
+        <Text
+          allowFontScaling={false}
+          className="font-bold text-[12px] leading-[16px] text-surface"
+        >
           {count > 9 ? "9+" : count}
-        </AppText>
+        </Text>
       </View>
     )}
   </Tap>
