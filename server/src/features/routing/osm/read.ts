@@ -8,7 +8,7 @@ import { parseOsmXml } from "./xml.ts"
 export const OSM_ATTRIBUTION = "© OpenStreetMap (ODbL)"
 
 /** Every server process holds the network in memory, so an extract of a country is refused. */
-const MAX_WAY_COUNT = 200_000
+const MAX_WAY_COUNT = 400_000
 
 type UnresolvedWay = Omit<StreetWay, "nodes"> & { nodeIds: number[] }
 
