@@ -5,6 +5,7 @@ import Screen from "components/Screen/Screen"
 import { useBusLines, useBusStops } from "hooks/useBusNetwork"
 import Megaphone from "lucide-react-native/icons/megaphone"
 import type { ScreenProps } from "navigation/types"
+import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useGetAllBusNoticesInfiniteQuery } from "services/api/transitStaff"
@@ -25,6 +26,7 @@ const BusNoticesScreen = ({ navigation }: ScreenProps<"BusNotices">): ReactEleme
         <Button
           large
           writes
+          icon={Plus}
           label={t("service_notice_new")}
           onPress={() => navigation.navigate("BusNoticeEditor")}
         />
