@@ -9,11 +9,11 @@ const STORAGE_KEY = "clockOffsetMs"
 let offsetMs = 0
 const listeners = new Set<() => void>()
 
-export const byServerClock = (phoneEpoch: number): number => phoneEpoch + offsetMs
-export const byPhoneClock = (serverEpoch: number): number => serverEpoch - offsetMs
+export const toServerTime = (phoneEpoch: number): number => phoneEpoch + offsetMs
+export const toPhoneTime = (serverEpoch: number): number => serverEpoch - offsetMs
 
 /** The time by the server's clock, in epoch milliseconds, however wrong the phone's is. */
-export const serverNow = (): number => byServerClock(Date.now())
+export const serverNow = (): number => toServerTime(Date.now())
 
 export const onClockCorrection = (listener: () => void): (() => void) => {
   listeners.add(listener)
@@ -33,7 +33,7 @@ export const updateClockOffset = (
 ): void => {
   const serverTime = Date.parse(String(dateHeader))
   const isWithinTolerance =
-    serverTime > byServerClock(sentAt) - TOLERANCE_MS && serverTime < serverNow() + TOLERANCE_MS
+    serverTime > toServerTime(sentAt) - TOLERANCE_MS && serverTime < serverNow() + TOLERANCE_MS
   if (Number.isNaN(serverTime) || isWithinTolerance) return
   offsetMs = serverTime + SECOND / 2 - Date.now()
   storage.set(STORAGE_KEY, String(offsetMs))

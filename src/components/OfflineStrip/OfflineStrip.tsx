@@ -5,7 +5,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { byServerClock } from "services/serverClock"
+import { toServerTime } from "services/serverClock"
 import { colors } from "theme"
 
 type Props = {
@@ -26,7 +26,7 @@ const OfflineStrip = ({ updatedAt }: Props): ReactElement | null => {
       <WifiOff size={14} color={colors.surface} />
       <AppText variant="caption" weight={500} tone="surface" className="shrink">
         {updatedAt
-          ? t("offline_since", { when: format.moment(byServerClock(updatedAt)) })
+          ? t("offline_since", { when: format.moment(toServerTime(updatedAt)) })
           : t("offline")}
       </AppText>
     </View>

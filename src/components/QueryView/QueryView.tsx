@@ -6,7 +6,7 @@ import { useOnline } from "hooks/useOnline"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { failureOf } from "services/failure"
-import { byServerClock } from "services/serverClock"
+import { toServerTime } from "services/serverClock"
 
 export type QueryState<Data> = {
   currentData?: Data
@@ -39,7 +39,7 @@ const QueryView = <Data,>({ query, skeleton, children }: Props<Data>): ReactElem
       {failed && online && (
         <Notice
           tone="warning"
-          text={t("refresh_failed", { when: format.moment(byServerClock(fulfilledTimeStamp)) })}
+          text={t("refresh_failed", { when: format.moment(toServerTime(fulfilledTimeStamp)) })}
           action={{ label: t("retry"), onPress: refetch }}
           className="m-2"
         />

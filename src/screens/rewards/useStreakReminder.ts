@@ -4,7 +4,7 @@ import { useTown } from "hooks/useTown"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { useStandingQuery } from "services/api/points"
-import { byPhoneClock, serverNow } from "services/serverClock"
+import { toPhoneTime, serverNow } from "services/serverClock"
 import { getNextStreakReminder } from "utils/rewards/streakReminder"
 
 const REMINDER_ID = "streak"
@@ -33,7 +33,7 @@ export const useStreakReminder = (): void => {
     reminders
       .schedule({
         id: REMINDER_ID,
-        at: new Date(byPhoneClock(dueAt.getTime())),
+        at: new Date(toPhoneTime(dueAt.getTime())),
         title:
           streakDays > 0 ? t("rewards_reminder_title", { days: streakDays }) : t("games_title"),
         body: t("rewards_reminder_body"),

@@ -2,7 +2,7 @@ import { type Arrival, epochOf } from "@meydan/contracts"
 import type { Reminder } from "device/Device"
 import i18n from "locales/i18n"
 import { transitApi } from "services/api/transit"
-import { byPhoneClock, serverNow } from "services/serverClock"
+import { toPhoneTime, serverNow } from "services/serverClock"
 import type { Listen, Thunk } from "store"
 import { signedOut } from "store/session/slice"
 import { toastShown } from "store/toast/slice"
@@ -14,7 +14,7 @@ const { stopBoards, vehicle, busStatus } = transitApi.endpoints
 
 const notificationOf = ({ id, stopId, stopName, arrival, dueAt }: BusReminder): Reminder => ({
   id,
-  at: new Date(byPhoneClock(dueAt)),
+  at: new Date(toPhoneTime(dueAt)),
   title: i18n.t("bus_reminder_title", {
     line: arrival.line.name,
     minutes: Math.max(1, minutesUntil(arrival.arrivesAt, dueAt)),

@@ -6,7 +6,7 @@ import { useTown } from "hooks/useTown"
 import { useMemo } from "react"
 import { shallowEqual } from "react-redux"
 import { transitApi, useStopBoardsQuery } from "services/api/transit"
-import { byServerClock } from "services/serverClock"
+import { toServerTime } from "services/serverClock"
 import {
   type Answer,
   asArrivals,
@@ -38,7 +38,7 @@ export const useStopBoards = (stopIds: string[], interval: number): Boards => {
   const { data, currentData, fulfilledTimeStamp, error, refetch } = query
   // While other stops load, the last answer stands in for those that the two have in common.
   const boards = error ? currentData : data
-  const answeredAt = fulfilledTimeStamp === undefined ? now : byServerClock(fulfilledTimeStamp)
+  const answeredAt = fulfilledTimeStamp === undefined ? now : toServerTime(fulfilledTimeStamp)
   const answerFor: Boards["answerFor"] = (stopId) => {
     const board = boards?.find(({ stop }) => stop.id === stopId)
     return board && { arrivals: board.arrivals, at: answeredAt }
