@@ -93,3 +93,10 @@ test("the summary counts open requests and takes the median time to resolve", as
     { category: "road", open: 1, medianSecondsToResolve: 2 * 3600 },
   ])
 })
+
+test("the queue lists requests whose latitude is too small for PostgreSQL's arithmetic", async () => {
+  await fileRequest(owner, { lat: Number.MIN_VALUE })
+  await fileRequest(owner, { lat: Number.MIN_VALUE })
+
+  expect(await queue({})).toHaveLength(2)
+})

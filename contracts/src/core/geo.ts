@@ -1,8 +1,15 @@
 import { z } from "zod"
 
+/** About 0.1 mm. */
+const MIN_NONZERO_DEGREES = 1e-9
+
+/** PostgreSQL raises an underflow error for arithmetic on a coordinate such as 5e-324. */
+const flushToZero = (degrees: number): number =>
+  Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees
+
 export const pointSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: z.number().min(-90).max(90).overwrite(flushToZero),
+  lng: z.number().min(-180).max(180).overwrite(flushToZero),
 })
 export type Point = z.infer<typeof pointSchema>
 
