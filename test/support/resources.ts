@@ -42,6 +42,18 @@ const createShop = async (server) => {
   return { owner, id: (await owner.get("/merchant/shop")).body.id }
 }
 
+const createStory = async (server) => {
+  // Fuzzing POST /stories can reach the limit on live stories.
+  await server.query("delete from stories")
+  return createAsStaff("/stories", { caption: "Kordonda akşam" })(server)
+}
+
+const createTask = async (server) => {
+  // Fuzzing POST /tasks can reach the limit on tasks.
+  await server.query("delete from tasks where kind = 'request'")
+  return createAsStaff("/tasks", { kind: "request", title: "Bildir", reward: 10 })(server)
+}
+
 const findQuiz = async (server) => {
   const [quiz] = await server.query("select id from tasks where kind = 'quiz' order by position")
   return quiz
@@ -67,13 +79,13 @@ const RESOURCE_FACTORIES = [
   [/\/games\/rounds\/\{id\}/, createAsResident("/games/rounds", { game: "place" })],
   [/\/assistant\/threads\/\{id\}/, createAsResident("/assistant/threads")],
   [/\/tasks\/\{id\}\//, findQuiz],
-  [/\/tasks\/\{id\}/, createAsStaff("/tasks", { kind: "request", title: "Bildir", reward: 10 })],
+  [/\/tasks\/\{id\}/, createTask],
   [/\/pharmacies\/\{id\}/, createStaffResource(createPharmacy)],
   [/\/pharmacy-duties\/\{id\}/, createStaffResource((staff) => createDuty(staff, "2026-03-17"))],
   [/\/lines\/\{id\}/, findFirstItem("/lines")],
   [/\/stops\/\{id\}/, findFirstItem("/stops")],
   [/\/news\/\{id\}/, createAsStaff("/news", POST)],
-  [/\/stories\/\{id\}/, createAsStaff("/stories", { caption: "Kordonda akşam" })],
+  [/\/stories\/\{id\}/, createStory],
   [
     /\/events\/\{id\}/,
     createAsStaff("/events", {

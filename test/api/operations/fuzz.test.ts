@@ -19,6 +19,15 @@ const SEED = 1915
 /** `FUZZ_REQUESTS_PER_ROUTE=100000` sends every mutation of every field. */
 const REQUESTS_PER_ROUTE = Number(process.env.FUZZ_REQUESTS_PER_ROUTE ?? 30)
 
+/** Fields whose generated example would make every request to the route invalid. */
+const OVERRIDES_BY_ROUTE = {
+  "POST /tasks": { kind: "request" },
+  "PUT /tasks/{id}": { kind: "request" },
+}
+
+/** A 403 means that the request never reached validation, so it tested nothing. */
+const FAILURE_STATUSES = [403, 500]
+
 const server = suiteServer()
 let routes
 
@@ -59,9 +68,10 @@ const prepareRequest = async (routeName) => {
   const route = routes[routeName]
   const { id, owner } = await createResource(server, routeName)
   const role = ["staff", "merchant"].includes(route.access) ? route.access : "resident"
-  const client = owner ?? (await server.user({ role }))
+  const client = owner && role !== "staff" ? owner : await server.user({ role })
   const imageId = route.bodySchema && (await uploadPhoto(client))
-  return { client, request: buildExampleRequest(route, { id, imageId, photoIds: [imageId] }) }
+  const overrides = { id, imageId, photoIds: [imageId], ...OVERRIDES_BY_ROUTE[routeName] }
+  return { client, request: buildExampleRequest(route, overrides) }
 }
 
 it.each(ROUTE_NAMES)("%s answers invalid input without a 500", async (routeName) => {
@@ -77,7 +87,8 @@ it.each(ROUTE_NAMES)("%s answers invalid input without a 500", async (routeName)
   const failedRequests = []
   for (const invalidRequest of requests) {
     const { status } = await callRoute(server, client, route, invalidRequest)
-    if (status === 500) failedRequests.push(JSON.stringify(invalidRequest).slice(0, 400))
+    if (FAILURE_STATUSES.includes(status))
+      failedRequests.push(JSON.stringify(invalidRequest).slice(0, 400))
   }
   expect(failedRequests).toEqual([])
 })
