@@ -13,10 +13,17 @@ const UNSET = Object.fromEntries(
   Object.keys(productionSettingsSchema.shape).map((name) => [name, ""]),
 )
 
+/** The environment of a child process that must see no server setting but `settings`. */
+export const buildEnvironment = (settings: Settings): NodeJS.ProcessEnv => ({
+  ...process.env,
+  ...UNSET,
+  ...settings,
+})
+
 const launch = (args: string[], settings: Settings): ChildProcessWithoutNullStreams =>
   spawn(process.execPath, ["--import", "tsx", ...args], {
     cwd: projectRoot,
-    env: { ...process.env, ...UNSET, ...settings },
+    env: buildEnvironment(settings),
   })
 
 export type Outcome = { code: number | null; stdout: string; stderr: string }

@@ -25,8 +25,7 @@ export const startServer = async (
   const { fetch } = buildApp(deps, app)
   const observe = observeCalls(deps)
   const api = await listen(
-    deps.settings.HOST,
-    deps.settings.PORT,
+    { host: deps.settings.HOST, port: deps.settings.PORT, settingNames: "HOST, PORT" },
     getRequestListener((request, bindings) => fetch(request, observe(bindings as HttpBindings))),
   )
   stops.unshift(api.stop)

@@ -7,6 +7,15 @@ const url = (protocol: RegExp, example: string): z.ZodURL =>
 
 const httpUrl = url(/^https?$/, "https://example.org/path")
 
+const hasUserInfo = (value: string): boolean => /^\w+:\/\/[^/?#]+@/.test(value)
+
+/** `fetch` rejects a URL that contains credentials. */
+const serviceUrl = httpUrl.refine((value) => !hasUserInfo(value), "must not contain user:password@")
+
+const sentryDsn = httpUrl.pipe(
+  z.string().refine(hasUserInfo, "must be a DSN such as https://key@sentry.example.org/1"),
+)
+
 const list = (item: z.ZodType<string, string>): z.ZodType<string[], string> =>
   z
     .string()
@@ -49,18 +58,18 @@ export type ServerSettings = z.infer<typeof serverSettingsSchema>
 export const productionSettingsSchema = serverSettingsSchema.extend({
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.org"),
   MAIL_FROM: z.string().includes("@", "must be an address such as Meydan <meydan@example.org>"),
-  SMS_URL: httpUrl.optional(),
-  PUSH_URL: httpUrl.optional(),
+  SMS_URL: serviceUrl.optional(),
+  PUSH_URL: serviceUrl.optional(),
   PUSH_IOS_TOPIC: z.string().optional(),
   BUS_FEED_URL: httpUrl.optional(),
   BUS_FEED_MAPPING: z.string().optional(),
   BUS_TRIP_UPDATES_URL: httpUrl.optional(),
-  ASSISTANT_URL: httpUrl.optional(),
+  ASSISTANT_URL: serviceUrl.optional(),
   ASSISTANT_MODEL: z.string().optional(),
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_CONCURRENCY: count.min(1).default(4),
   ASSISTANT_TIMEOUT_MS: count.min(1000).max(180_000).default(12_000),
-  SENTRY_DSN: httpUrl.optional(),
+  SENTRY_DSN: sentryDsn.optional(),
 })
 export type ProductionSettings = z.infer<typeof productionSettingsSchema>
 

@@ -11,12 +11,14 @@ const TIME_TO_FINISH_CALLS = 20 * SECOND
 /** Longer than the 15 s between bus polls, and than a proxy keeps an idle connection. */
 const KEEP_ALIVE = 130 * SECOND
 
+/** `settingNames` names the source of `host` and `port` in the error message. */
+type ListenOptions = { host: string; port: number; settingNames: string }
+
 export type RunningServer = { url: string; stop: Stop }
 
 /** Stopping takes no new calls, and lets those under way finish. */
 export const listen = async (
-  host: string,
-  port: number,
+  { host, port, settingNames }: ListenOptions,
   handleRequest: (request: IncomingMessage, response: ServerResponse) => unknown,
 ): Promise<RunningServer> => {
   const server = createServer(
@@ -24,7 +26,7 @@ export const listen = async (
     handleRequest,
   )
   await once(server.listen({ port, host, backlog: 4096 }), "listening").catch((error: unknown) => {
-    throw new OperatorError(`Cannot listen (HOST, PORT): ${rootCause(error).message}`)
+    throw new OperatorError(`Cannot listen (${settingNames}): ${rootCause(error).message}`)
   })
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises"
+import { access, constants, mkdir, readFile, rename, rm, writeFile } from "node:fs/promises"
 import { dirname, join } from "node:path"
 import type { MediaSize } from "@meydan/contracts"
 import type { Deps } from "../../core/deps.ts"
-import { rootCause } from "../../core/errors.ts"
+import { OperatorError, rootCause } from "../../core/errors.ts"
 
 const SIZES: MediaSize[] = ["full", "thumbnail"]
 
@@ -17,6 +17,18 @@ const writeWhole = async (path: string, bytes: Buffer): Promise<void> => {
   await mkdir(dirname(path), { recursive: true })
   await writeFile(unfinished, bytes, { flush: true })
   await rename(unfinished, path)
+}
+
+/** Creates `MEDIA_DIR` if needed, so that a wrong path fails at start-up and not at the first upload. */
+export const prepareMediaDirectory = async ({ settings }: Deps): Promise<void> => {
+  try {
+    await mkdir(settings.MEDIA_DIR, { recursive: true })
+    await access(settings.MEDIA_DIR, constants.W_OK)
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot write to ${settings.MEDIA_DIR} (MEDIA_DIR): ${rootCause(error).message}`,
+    )
+  }
 }
 
 export const readIfThere = (path: string): Promise<Buffer | undefined> =>

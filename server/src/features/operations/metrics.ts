@@ -46,7 +46,10 @@ export const serveMetrics = async (deps: Deps): Promise<Stop | void> => {
   const app = new Hono().get("/metrics", async (c) =>
     c.body(await register.metrics(), 200, { "Content-Type": register.contentType }),
   )
-  const { url, stop } = await listen(METRICS_HOST, METRICS_PORT, getRequestListener(app.fetch))
+  const { url, stop } = await listen(
+    { host: METRICS_HOST, port: METRICS_PORT, settingNames: "METRICS_HOST, METRICS_PORT" },
+    getRequestListener(app.fetch),
+  )
   deps.log.info({ url }, "serving metrics")
   return stop
 }
