@@ -17,6 +17,14 @@ const listed = async (query) =>
   (await server.guest().get(`/campaigns?${query}`)).body.items.map(({ id }) => id)
 
 describe("a merchant", () => {
+  test("cannot publish more than 120 campaigns a day", async () => {
+    const { merchant } = await openShop(server)
+    await server.query("update quotas set used = 119 where key = $1", [`campaigns:${merchant.id}`])
+
+    expect((await merchant.post("/campaigns", campaignDraft(server))).status).toBe(201)
+    expect((await merchant.post("/campaigns", campaignDraft(server))).status).toBe(429)
+  })
+
   test("can publish before filling in the business page, which then shows on the campaign", async () => {
     const { merchant, campaign } = await openShop(server)
     expect(campaign).toMatchObject({

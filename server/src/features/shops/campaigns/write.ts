@@ -1,7 +1,8 @@
-import type { Campaign, CampaignDraft, Language } from "@meydan/contracts"
+import { after, type Campaign, type CampaignDraft, DAY, type Language } from "@meydan/contracts"
 import { eq } from "drizzle-orm"
 import type { Deps } from "../../../core/deps.ts"
 import { AppError, found } from "../../../core/errors.ts"
+import { requireQuota } from "../../../core/quota.ts"
 import type { Transaction } from "../../../db/connect.ts"
 import { type CampaignRow, campaigns } from "../../../db/schema/shops.ts"
 import type { Caller } from "../../../http/endpoint.ts"
@@ -10,6 +11,9 @@ import { attachPictures, replacePictures } from "../../media/index.ts"
 import { enterShop } from "../business/page.ts"
 import { holdCampaign } from "./stock.ts"
 import { readCampaign } from "./read.ts"
+
+/** Per merchant. Campaigns appear in the public feed and are never deleted. */
+const MAX_CAMPAIGNS_PER_DAY = 120
 
 /** The draft as columns, once it is known to fit the time and the vouchers already taken. */
 const checkedDraft = (
@@ -54,6 +58,11 @@ export const publishCampaign = (
     const now = clock.now()
     const columns = checkedDraft(draft, { now, taken: 0, language })
     const shop = await enterShop(tx, merchant)
+    await requireQuota(tx, now, {
+      key: `campaigns:${merchant.id}`,
+      limit: MAX_CAMPAIGNS_PER_DAY,
+      resetsAt: after(now, DAY),
+    })
     await attachPictures(tx, merchant, [draft.pictureId], { isPublic: true })
     const { id } = found(
       await tx
