@@ -22,6 +22,7 @@ export const userSchema = z.object({
   /** For staff: whether new blood requests alert them. */
   staffBloodAlerts: z.boolean(),
   inviteCode: z.string(),
+  invitedBy: idSchema.nullable(),
   points: z.number().int(),
   createdAt: instantSchema,
 })

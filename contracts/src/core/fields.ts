@@ -39,6 +39,14 @@ export const idParamsSchema = z.object({ id: idSchema })
 const inUsableYears = (value: string): boolean => value >= "1970" && value < "2200"
 
 export const instantSchema = z.iso.datetime({ offset: true }).refine(inUsableYears)
+
+/** An instant in a query string, where the offset's unescaped `+` is decoded as a space. */
+export const queryInstantSchema = z
+  .string()
+  .overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, "+"))
+  .pipe(instantSchema)
+  .meta({ format: "date-time" })
+
 export const daySchema = z.iso.date().refine(inUsableYears)
 
 export const idempotencyHeadersSchema = z.object({ "idempotency-key": z.string().min(1).max(128) })

@@ -5,6 +5,7 @@ import {
   instantSchema,
   optionalText,
   pointSchema,
+  queryInstantSchema,
   saying,
   typedText,
 } from "../core/index.ts"
@@ -49,7 +50,7 @@ export const pharmacyDutySchema = z.object({
 })
 export type PharmacyDuty = z.infer<typeof pharmacyDutySchema>
 
-export const dutyQuerySchema = z.object({ at: instantSchema.optional() })
+export const dutyQuerySchema = z.object({ at: queryInstantSchema.optional() })
 
 export const dutyAssignmentSchema = z.object({
   day: daySchema,

@@ -1,5 +1,11 @@
 import { z } from "zod"
-import { instantSchema, type Point, pointSchema, saying } from "../core/index.ts"
+import {
+  instantSchema,
+  type Point,
+  pointSchema,
+  queryInstantSchema,
+  saying,
+} from "../core/index.ts"
 import { lineBadgeSchema } from "../transit/index.ts"
 
 const LAT_LNG_PATTERN = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/
@@ -34,7 +40,7 @@ export const routeQuerySchema = z.object({
   from: latLngSchema,
   to: latLngSchema,
   mode: travelModeSchema.default("walk"),
-  at: instantSchema.optional(),
+  at: queryInstantSchema.optional(),
 })
 export type RouteQuery = z.infer<typeof routeQuerySchema>
 

@@ -45,6 +45,12 @@ describe("GET /pharmacies", () => {
     expect(await getNamesOnDuty(server)).toEqual(expected)
   })
 
+  test("accepts an unescaped plus sign in the offset of `at`", async () => {
+    await createDuty(staff, "2026-03-20", LODOS)
+    const response = await server.guest().get("/pharmacies?at=2026-03-21T08:00:00+03:00")
+    expect(response.body).toMatchObject([{ pharmacyName: LODOS.name }])
+  })
+
   test("returns the rota in force at the `at` parameter", async () => {
     await createDuty(staff, "2026-03-20", LODOS)
     expect(await getNamesOnDuty(server, "2026-03-21T02:00:00+03:00")).toEqual([LODOS.name])

@@ -23,6 +23,11 @@ test("an invite pays 100 to each side, and tells the inviter", async () => {
   expect((await inviter.get("/notifications")).body.items).toMatchObject([{ link: "invite" }])
 })
 
+test("an invitee's account has the inviter's id in invitedBy", async () => {
+  const inviter = await server.user()
+  expect((await join(inviter.inviteCode)).invitedBy).toBe(inviter.id)
+})
+
 test("a mistyped invite code is reported beside its field, and keeps the one-time code", async () => {
   const inviter = await server.user()
   const verification = await askForCode(server)

@@ -15,6 +15,7 @@ export const presentUser = (user: UserRow): User => ({
   rewardAlerts: user.rewardAlerts,
   staffBloodAlerts: user.staffBloodAlerts,
   inviteCode: user.inviteCode,
+  invitedBy: user.invitedBy,
   points: user.points,
   createdAt: user.createdAt.toISOString(),
 })
