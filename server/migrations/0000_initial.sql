@@ -260,6 +260,11 @@ CREATE TABLE "pharmacy_duties" (
 	CONSTRAINT "pharmacy_duties_period" CHECK ("pharmacy_duties"."duty_start" < "pharmacy_duties"."duty_end")
 );
 --> statement-breakpoint
+CREATE TABLE "pharmacy_revision" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "places" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"key" text,
@@ -521,6 +526,7 @@ CREATE INDEX "sessions_by_previous_hash" ON "sessions" USING btree ("previous_ha
 CREATE INDEX "sign_in_codes_by_address" ON "sign_in_codes" USING btree ("address_hash");--> statement-breakpoint
 CREATE INDEX "users_by_joining" ON "users" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "users_listening_for_blood" ON "users" USING btree ("id","blood_group") WHERE "users"."blood_alerts";--> statement-breakpoint
+CREATE INDEX "users_donors_by_group" ON "users" USING btree ("blood_group") WHERE "users"."blood_alerts";--> statement-breakpoint
 CREATE INDEX "users_by_inviter" ON "users" USING btree ("invited_by") WHERE "users"."invited_by" is not null;--> statement-breakpoint
 CREATE INDEX "users_with_a_role" ON "users" USING btree ("role") WHERE "users"."role" <> 'resident';--> statement-breakpoint
 CREATE INDEX "chat_messages_by_thread" ON "chat_messages" USING btree ("thread_id","created_at","id");--> statement-breakpoint

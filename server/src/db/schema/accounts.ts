@@ -38,6 +38,9 @@ export const users = pgTable(
     index("users_listening_for_blood")
       .on(table.id, table.bloodGroup)
       .where(sql`${table.bloodAlerts}`),
+    index("users_donors_by_group")
+      .on(table.bloodGroup)
+      .where(sql`${table.bloodAlerts}`),
     index("users_by_inviter")
       .on(table.invitedBy)
       .where(sql`${table.invitedBy} is not null`),

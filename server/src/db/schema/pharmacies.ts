@@ -4,6 +4,7 @@ import {
   check,
   doublePrecision,
   index,
+  integer,
   pgTable,
   text,
   uniqueIndex,
@@ -44,3 +45,9 @@ export const pharmacyDuties = pgTable(
     check("pharmacy_duties_period", sql`${table.dutyStart} < ${table.dutyEnd}`),
   ],
 )
+
+/** One row, whose `revision` increases with every change to the other two tables. */
+export const pharmacyRevision = pgTable("pharmacy_revision", {
+  id: boolean().primaryKey().default(true),
+  revision: integer().notNull(),
+})

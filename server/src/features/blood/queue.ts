@@ -5,10 +5,10 @@ import {
   donorGroupsFor,
   type QueuedBloodRequest,
 } from "@meydan/contracts"
-import { and, count, inArray } from "drizzle-orm"
+import { and, eq, gt, inArray, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps.ts"
 import { users } from "../../db/schema/accounts.ts"
-import { type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
+import { alertPauses, type BloodRequestRow, bloodRequests } from "../../db/schema/blood.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { listeningForAlerts } from "../notifications/index.ts"
 import { findListedHospital } from "./hospitals.ts"
@@ -18,16 +18,16 @@ import { MOST_LISTED, ownerOf, unfinishedAt } from "./store.ts"
 
 const DUPLICATES_NAMED = 3
 
+/** Subtracts the paused donors instead of filtering them, so that the main count is an index-only scan. */
 const countDonors = async ({ db, clock }: Deps): Promise<BloodQueue["donors"]> => {
-  const counts = await db
-    .select({ bloodGroup: users.bloodGroup, count: count() })
-    .from(users)
-    .where(listeningForAlerts(clock.now()))
-    .groupBy(users.bloodGroup)
-  return bloodGroupSchema.options.map((bloodGroup) => ({
-    bloodGroup,
-    count: counts.find((row) => row.bloodGroup === bloodGroup)?.count ?? 0,
-  }))
+  const isOptedIn = sql`${users.bloodAlerts} and ${users.bloodGroup} = groups.name`
+  const { rows } = await db.execute<BloodQueue["donors"][number]>(sql`
+    select groups.name as "bloodGroup",
+      (select count(*)::int from ${users} where ${isOptedIn}) -
+      (select count(*)::int from ${alertPauses} join ${users} on ${eq(users.id, alertPauses.userId)}
+        where ${isOptedIn} and ${gt(alertPauses.until, clock.now())}) as count
+    from unnest(${sql.param(bloodGroupSchema.options)}::text[]) as groups(name)`)
+  return rows
 }
 
 /** The groups of those owners who are donors too. Nobody is alerted to their own request. */

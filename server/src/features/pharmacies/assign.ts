@@ -5,7 +5,7 @@ import { AppError, found } from "../../core/errors.ts"
 import { pharmacies, pharmacyDuties } from "../../db/schema/pharmacies.ts"
 import type { Caller } from "../../http/endpoint.ts"
 import { recordStaffAction } from "../audit/index.ts"
-import { lockPharmacies } from "./lock.ts"
+import { incrementRevision } from "./revision.ts"
 
 /** Puts each pharmacy on duty for the whole rota period of `day`. Idempotent. */
 export const assignDuties = (
@@ -14,7 +14,7 @@ export const assignDuties = (
   { day, pharmacyIds }: DutyAssignment,
 ): Promise<void> =>
   deps.db.transaction(async (tx) => {
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     const rows = await tx.select().from(pharmacies).where(inArray(pharmacies.id, pharmacyIds))
     if (rows.length !== new Set(pharmacyIds).size) throw new AppError("not_found")
 
@@ -39,7 +39,7 @@ export const assignDuties = (
 
 export const deleteDuty = (deps: BaseDeps, staff: Caller, id: string): Promise<void> =>
   deps.db.transaction(async (tx) => {
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     const duty = found(await tx.delete(pharmacyDuties).where(eq(pharmacyDuties.id, id)).returning())
     const { name } = found(
       await tx.select().from(pharmacies).where(eq(pharmacies.id, duty.pharmacyId)),

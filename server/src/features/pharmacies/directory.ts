@@ -14,7 +14,7 @@ import { invalidFields } from "../../http/input.ts"
 import { parsePhone } from "../accounts/index.ts"
 import { recordStaffAction } from "../audit/index.ts"
 import { getPharmacyKey } from "./key.ts"
-import { lockPharmacies } from "./lock.ts"
+import { incrementRevision } from "./revision.ts"
 
 const INVALID_PHONE = {
   tr: "Numarayı alan koduyla birlikte yazın.",
@@ -63,7 +63,7 @@ export const createPharmacy = (
 ): Promise<Pharmacy> =>
   deps.db.transaction(async (tx) => {
     const columns = toColumns(deps, input, language)
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     await assertKeyAvailable(tx, columns.key)
     const row = found(await tx.insert(pharmacies).values(columns).returning())
     await recordStaffAction(deps, tx, staff, {
@@ -83,7 +83,7 @@ export const updatePharmacy = (
 ): Promise<Pharmacy> =>
   deps.db.transaction(async (tx) => {
     const columns = toColumns(deps, input, language)
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     await assertKeyAvailable(tx, columns.key, id)
     const row = found(
       await tx.update(pharmacies).set(columns).where(eq(pharmacies.id, id)).returning(),
@@ -99,7 +99,7 @@ export const updatePharmacy = (
 /** Cascades to the pharmacy's duties. */
 export const deletePharmacy = (deps: BaseDeps, staff: Caller, id: string): Promise<void> =>
   deps.db.transaction(async (tx) => {
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     const row = found(await tx.delete(pharmacies).where(eq(pharmacies.id, id)).returning())
     await recordStaffAction(deps, tx, staff, {
       action: "pharmacy.deleted",

@@ -11,7 +11,8 @@ import { z } from "zod"
 import { endpoint } from "../../http/endpoint.ts"
 import { assignDuties, deleteDuty } from "./assign.ts"
 import { createPharmacy, deletePharmacy, listPharmacies, updatePharmacy } from "./directory.ts"
-import { getDutiesAt, getMonthDuties, getUpcomingDuties } from "./read.ts"
+import { getDutiesAt, getMonthDuties } from "./read.ts"
+import { getUpcomingResponse } from "./upcoming-response.ts"
 
 export const endpoints = [
   endpoint(
@@ -33,7 +34,10 @@ export const endpoints = [
       access: "public",
       reply: z.array(pharmacyDutySchema),
     },
-    ({ deps }) => getUpcomingDuties(deps),
+    async ({ deps, c }) => {
+      const sendResponse = await getUpcomingResponse(deps)
+      return sendResponse(c)
+    },
   ),
   endpoint(
     {

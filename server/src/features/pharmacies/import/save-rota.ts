@@ -5,7 +5,7 @@ import type { Transaction } from "../../../db/connect.ts"
 import { pharmacies, pharmacyDuties, type PharmacyRow } from "../../../db/schema/pharmacies.ts"
 import { splitIntoBatches } from "../../../tables/batches.ts"
 import { getPharmacyKey } from "../key.ts"
-import { lockPharmacies } from "../lock.ts"
+import { incrementRevision } from "../revision.ts"
 import type { ImportedDuty } from "./read-rota.ts"
 
 type DutyInsert = typeof pharmacyDuties.$inferInsert
@@ -75,7 +75,7 @@ const upsertDuties = async (tx: Transaction, duties: DutyInsert[]): Promise<numb
 /** Adds the duties and their pharmacies in one transaction. Idempotent. */
 export const saveRota = ({ db }: BaseDeps, imported: ImportedDuty[]): Promise<SaveResult> =>
   db.transaction(async (tx) => {
-    await lockPharmacies(tx)
+    await incrementRevision(tx)
     const storedRows = await tx.select().from(pharmacies)
     // Later entries win, so a row's current key takes precedence over another row's import key.
     const rowsByKey = new Map([
