@@ -1,6 +1,6 @@
 import { once } from "node:events"
 import { createServer, type RequestListener } from "node:http"
-import type { AddressInfo } from "node:net"
+import { getListeningPort } from "../server/src/http/port.ts"
 import type { RunningServer } from "../server/src/server.ts"
 
 /** A server on a free loopback port, for a test or benchmark to play a gateway or a feed with. */
@@ -8,7 +8,7 @@ export const serveLocally = async (listener: RequestListener): Promise<RunningSe
   const server = createServer(listener)
   await once(server.listen(0, "127.0.0.1"), "listening")
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${getListeningPort(server)}`,
     stop: async () => {
       server.closeAllConnections()
       await once(server.close(), "close")

@@ -1,6 +1,6 @@
 import { once } from "node:events"
-import type { AddressInfo } from "node:net"
 import { SMTPServer } from "smtp-server"
+import { getListeningPort } from "../../server/src/http/port.ts"
 import type { RunningServer } from "../../server/src/server.ts"
 
 /** `receivedAtMs` is a `performance.now()` value. */
@@ -35,7 +35,7 @@ export const startSmtpSink = async (): Promise<SmtpSink> => {
   await once(listener, "listening")
   return {
     deliveries,
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${getListeningPort(listener)}`,
     stop: () => new Promise((resolve) => server.close(() => resolve())),
   }
 }

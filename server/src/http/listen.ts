@@ -1,9 +1,9 @@
 import { once } from "node:events"
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http"
-import type { AddressInfo } from "node:net"
 import { SECOND } from "@meydan/contracts"
 import { OperatorError, rootCause } from "../core/errors.ts"
 import type { Stop } from "../core/feature.ts"
+import { getListeningPort } from "./port.ts"
 import { ApiResponse } from "./response.ts"
 
 const TIME_TO_FINISH_CALLS = 20 * SECOND
@@ -29,7 +29,7 @@ export const listen = async (
     throw new OperatorError(`Cannot listen (${settingNames}): ${rootCause(error).message}`)
   })
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    url: `http://${host}:${getListeningPort(server)}`,
     stop: async () => {
       const closeFinished = setInterval(() => server.closeIdleConnections(), 50)
       const giveUp = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH_CALLS)
