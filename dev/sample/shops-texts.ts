@@ -39,10 +39,10 @@ export const TEA_GARDEN: SampleShop = {
       description: "Közde pişmiş iki kahve; yanında lokum ve vapur manzarası.",
       descriptionEn:
         "Two coffees brewed over embers, with Turkish delight and a view of the ferry.",
-      pointsCost: 250,
+      pointsCost: 120,
       limitPerPerson: 1,
       stock: 40,
-      hoursAgo: 6 * 24,
+      hoursAgo: 2,
       picture: "coffee",
     },
   ],
