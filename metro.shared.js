@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os")
 const { getDefaultConfig } = require("expo/metro-config")
 const { withNativeWind } = require("nativewind/metro")
 
@@ -5,6 +6,8 @@ const { withNativeWind } = require("nativewind/metro")
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot)
   config.watchFolders = [__dirname]
+  // Metro's default uses a single worker on two cores.
+  config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4))
   config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo")
   config.resolver.assetExts = [...config.resolver.assetExts.filter((ext) => ext !== "svg"), "wasm"]
   config.resolver.sourceExts.push("svg")

@@ -24,8 +24,9 @@ export const runPreview = (
   args: string[],
   options?: SpawnOptions,
 ): ChildProcess => {
-  // The map's worker is loaded by address, so it must be served as a file of its own.
-  const worker = "maplibre-gl-worker.mjs"
-  copyFileSync(resolve(`maplibre-gl/dist/${worker}`), `${projectRoot}dev/public/${worker}`)
+  // MapLibre is served as static files: its worker is loaded by URL, and Babel is slow on its 1 MB build.
+  for (const fileName of ["maplibre-gl.mjs", "maplibre-gl-worker.mjs"]) {
+    copyFileSync(resolve(`maplibre-gl/dist/${fileName}`), `${projectRoot}dev/public/${fileName}`)
+  }
   return runExpo([command, "dev", ...args], options)
 }

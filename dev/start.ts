@@ -8,17 +8,30 @@ import { runPreview } from "./expo.ts"
 import { keepSampleCurrent } from "./sample/index.ts"
 import { startDevServer } from "./server/start.ts"
 
-const answers = (url: string): Promise<boolean> =>
-  fetch(url).then(
-    () => true,
-    () => false,
-  )
+const RETRY_INTERVAL_MS = 250
+
+/** Retries until the server at `url` accepts the connection, and returns the response body. */
+const waitForResponse = async (url: string | URL): Promise<string> => {
+  try {
+    return await (await fetch(url)).text()
+  } catch {
+    await sleep(RETRY_INTERVAL_MS)
+    return waitForResponse(url)
+  }
+}
+
+/** Metro builds a bundle on its first request, so requesting it here spares the browser a blank page. */
+const waitForBundle = async (previewUrl: string): Promise<void> => {
+  const html = await waitForResponse(previewUrl)
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1]
+  if (bundlePath) await waitForResponse(new URL(bundlePath, previewUrl))
+}
 
 runMain(async () => {
   const environment = readEnvironment()
   const DATABASE_URL = databaseAddress()
   await claimSampleDatabase(DATABASE_URL)
-  // The admin commands have no default database, so they are told of this one.
+  // The admin commands have no default DATABASE_URL, so they read this one from .env.
   if (!environment.DATABASE_URL) appendFileSync(".env", `\nDATABASE_URL=${DATABASE_URL}\n`)
 
   const api = await startDevServer({ settings: { ...environment, DATABASE_URL } })
@@ -27,21 +40,20 @@ runMain(async () => {
     stdio: ["ignore", "ignore", "inherit"],
     env: { BROWSER: "none", EXPO_PUBLIC_API_URL: api.url },
   })
-  const previewEnded = once(preview, "exit")
+  const previewExited = once(preview, "exit")
   process.on("exit", () => preview.kill())
+  console.log("Seeding the sample town and bundling the app. The first run takes about a minute.")
+  const previewUrl = `http://localhost:${port}`
+  const bundleBuilt = waitForBundle(previewUrl)
   const stopSample = await keepSampleCurrent(api.deps)
 
   stopOnSignal(async () => {
     preview.kill()
     await stopSample()
-    await Promise.all([api.stop(), previewEnded])
+    await Promise.all([api.stop(), previewExited])
   })
-  void previewEnded.then(() => process.kill(process.pid))
+  void previewExited.then(() => process.kill(process.pid))
 
-  const app = `http://localhost:${port}`
-  while (!(await answers(app))) await sleep(250)
-  console.log(`\n  Meydan  ${app}\n  API     ${api.url}\n`)
-  console.log(
-    "The first visit bundles the app, which takes about half a minute. Ctrl-C stops both.",
-  )
+  await bundleBuilt
+  console.log(`\n  Meydan  ${previewUrl}\n  API     ${api.url}\n\nCtrl-C stops both.`)
 })

@@ -2,7 +2,7 @@ import "maplibre-gl/dist/maplibre-gl.css"
 import type { Point } from "@meydan/contracts"
 import type { MapFocus, MapPath, MapProps, MapViewport } from "device/map"
 import type { FeatureCollection } from "geojson"
-import { type GeoJSONSource, LngLatBounds, Map as MapLibre, setWorkerUrl } from "maplibre-gl"
+import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl"
 import {
   type ReactElement,
   useEffect,
@@ -14,7 +14,7 @@ import {
 import BrowserMarker from "./BrowserMarker"
 import { mapStyle } from "./style"
 
-setWorkerUrl("/maplibre-gl-worker.mjs")
+maplibregl.setWorkerUrl("/maplibre-gl-worker.mjs")
 
 /** MapLibre's tiles are 512 points wide, so its zoom is one less than the app's. */
 const ZOOM_SHIFT = 1
@@ -29,12 +29,15 @@ const viewportOf = (map: MapLibre): MapViewport => ({
   northEast: plain(map.getBounds().getNorthEast()),
 })
 
-const show = (map: MapLibre, focus: MapFocus, duration: number): void => {
+const showFocus = (map: MapLibre, focus: MapFocus, duration: number): void => {
   if ("centre" in focus) {
     const zoom = focus.zoom === undefined ? map.getZoom() : focus.zoom - ZOOM_SHIFT
     map.easeTo({ center: focus.centre, zoom, duration })
   } else if (focus.points.length > 0) {
-    const bounds = focus.points.reduce((box, point) => box.extend(point), new LngLatBounds())
+    const bounds = focus.points.reduce(
+      (box, point) => box.extend(point),
+      new maplibregl.LngLatBounds(),
+    )
     map.fitBounds(bounds, { padding: MARGIN, maxZoom: 16, duration })
   }
 }
@@ -59,8 +62,8 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
   const handlePan = useEffectEvent(() => props.onPan?.())
   const reportViewport = useEffectEvent((at: MapLibre) => props.onViewportChange?.(viewportOf(at)))
 
-  const create = useEffectEvent((element: HTMLElement): MapLibre => {
-    const created = new MapLibre({
+  const createMap = useEffectEvent((element: HTMLElement): MapLibre => {
+    const created = new maplibregl.Map({
       container: element,
       style: mapStyle(),
       interactive: !props.still,
@@ -70,7 +73,7 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
       locale: { "Map.Title": label },
     })
     created.setPadding({ top, bottom, left: 0, right: 0 })
-    show(created, props.initialFocus, 0)
+    showFocus(created, props.initialFocus, 0)
     created.on("click", ({ lngLat, originalEvent }) => {
       if (originalEvent.target === created.getCanvas()) pressed(lngLat)
     })
@@ -85,7 +88,7 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
   })
 
   useEffect(() => {
-    const created = container.current && create(container.current)
+    const created = container.current && createMap(container.current)
     return () => created?.remove()
   }, [])
 
@@ -102,7 +105,7 @@ const BrowserMap = ({ ref, ...props }: MapProps): ReactElement => {
     if (drawn) void map?.getSource<GeoJSONSource>("paths")?.setData(asLines(paths ?? []))
   }, [map, drawn, paths])
 
-  useImperativeHandle(ref, () => ({ show: (focus) => map && show(map, focus, 400) }), [map])
+  useImperativeHandle(ref, () => ({ show: (focus) => map && showFocus(map, focus, 400) }), [map])
 
   return (
     <div className="browser-map" aria-busy={!drawn}>

@@ -1,5 +1,5 @@
 import type { MapMarker } from "device/map"
-import { type Map as MapLibre, Marker } from "maplibre-gl"
+import type { Map as MapLibre } from "maplibre-gl"
 import { memo, type ReactElement, useEffect, useState } from "react"
 import { createPortal } from "react-dom"
 
@@ -14,7 +14,7 @@ const BrowserMarker = ({ map, ...props }: MapMarker & { map: MapLibre }): ReactE
   const { point, label, layer = 0, glide = 0, onPress, onDragEnd } = props
   const { lat, lng } = point
   const [marker] = useState(() =>
-    new Marker({
+    new maplibregl.Marker({
       element: document.createElement("div"),
       anchor: props.anchor === "bottom" ? "bottom" : "center",
       subpixelPositioning: true,

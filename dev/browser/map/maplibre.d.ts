@@ -1,0 +1,6 @@
+import type * as MapLibre from "maplibre-gl"
+
+declare global {
+  /** Loaded by dev/public/index.html. */
+  const maplibregl: typeof MapLibre
+}
