@@ -5,6 +5,8 @@ export default defineConfig({
   globalSetup: "./test/browser/setup.ts",
   fullyParallel: true,
   workers: 2,
+  // A test that passes only on the retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

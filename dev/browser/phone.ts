@@ -13,6 +13,8 @@ import { type Surroundings, surroundings } from "./surroundings"
 export type PhoneControls = Surroundings & {
   signInAs: (login: string) => Promise<void>
   tapPush: (message: PushMessage) => void
+  /** Completes the writes that redux-persist has queued. */
+  flushStorage: () => Promise<unknown>
 }
 
 declare global {
@@ -51,6 +53,11 @@ export const startPhone = async (): Promise<Core> => {
   // A reload is then a plain restart of the app.
   history.replaceState(null, "", pageOptions.has("api") ? `?api=${apiUrl}` : "/")
 
-  window.phone = { ...surroundings, signInAs, tapPush: push.tap }
+  window.phone = {
+    ...surroundings,
+    signInAs,
+    tapPush: push.tap,
+    flushStorage: () => persistor.flush(),
+  }
   return core
 }

@@ -49,8 +49,9 @@ export const openPhone = async (browser, server, options = {}) => {
     openLink: (link) => page.evaluate((value) => window.phone.open(value), link),
     /** What the app shared, copied, dialled or reminded of, newest first. */
     handovers: () => page.evaluate(() => window.phone.handovers),
-    /** Kills the app and opens it again. */
+    /** Reloads the app. Storage is flushed first, so that the reload does not race a queued write. */
     restart: async () => {
+      await page.evaluate(() => window.phone.flushStorage())
       await page.reload()
       await started()
     },
