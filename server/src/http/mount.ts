@@ -11,9 +11,9 @@ export type Authenticate = (deps: Deps, accessToken: string) => Promise<Caller>
 const toResponse = (spec: Endpoint, c: HttpContext, result: unknown): Response => {
   if (result instanceof Response) return result
   if (!spec.reply) return c.body(null, 204)
-  return c.body(JSON.stringify(spec.reply.parse(result)), spec.status ?? 200, {
-    "Content-Type": "application/json; charset=utf-8",
-    "Cache-Control": "no-store",
+  return new Response(JSON.stringify(spec.reply.parse(result)), {
+    status: spec.status ?? 200,
+    headers: { "Content-Type": "application/json; charset=utf-8", "Cache-Control": "no-store" },
   })
 }
 
@@ -24,7 +24,7 @@ export const mountEndpoints = (
   authenticate: Authenticate,
 ): void => {
   const authorizeCaller = async (c: HttpContext, access: Access): Promise<Caller | undefined> => {
-    const token = /^Bearer (.+)$/i.exec(c.req.header("Authorization") ?? "")?.[1]
+    const token = /^Bearer (.+)$/i.exec(c.env.incoming.headers.authorization ?? "")?.[1]
     if (!token && access === "anyone") return undefined
     if (!token) throw new AppError("unauthenticated")
     const caller = await authenticate(deps, token)
@@ -42,7 +42,7 @@ export const mountEndpoints = (
       caller,
       params: spec.params && checked(spec.params, c.req.param(), language),
       query: spec.query && checked(spec.query, c.req.query(), language),
-      headers: spec.headers && checked(spec.headers, c.req.header(), language),
+      headers: spec.headers && checked(spec.headers, c.env.incoming.headers, language),
       body: undefined,
     }
   }
