@@ -57,7 +57,7 @@ describe("a slice with a migration to version 2", () => {
   const slice = { name: "notes", reducer: (state = { texts: [] }) => state }
   const migrations = { 2: ({ text, ...rest }) => ({ ...rest, texts: [text] }) }
 
-  const rehydrate = async (storedSlice) => {
+  const rehydrateSlice = async (storedSlice) => {
     const storage = createStorage({ "persist:notes": storedSlice })
     const store = configureStore({
       reducer: persisted({ storage }, slice, migrations),
@@ -68,12 +68,12 @@ describe("a slice with a migration to version 2", () => {
   }
 
   it("migrates state that was stored as version 1", async () => {
-    const state = await rehydrate({ text: "first", _persist: { version: 1 } })
+    const state = await rehydrateSlice({ text: "first", _persist: { version: 1 } })
     expect(state).toEqual({ texts: ["first"], _persist: { version: 2, rehydrated: true } })
   })
 
   it("does not migrate state that was stored as version 2", async () => {
-    const state = await rehydrate({ texts: ["first", "second"], _persist: { version: 2 } })
+    const state = await rehydrateSlice({ texts: ["first", "second"], _persist: { version: 2 } })
     expect(state.texts).toEqual(["first", "second"])
   })
 })

@@ -53,7 +53,7 @@ const getMarkerColour = (marker) =>
 
 test.use({ town: { sample: false } })
 
-test("acceptance check 5: stale bus", async ({ server, phone }) => {
+test("acceptance check 5: Stale bus", async ({ server, phone }) => {
   await importTimetable(server)
   await stubFeed(server, (now) =>
     [5, 150, 310].map((ageSeconds, index) => ({
@@ -144,6 +144,10 @@ test("with 4,000 stops and 300 buses, a refresh moves markers without redrawing 
   // The first refresh can overlap the initial camera animation.
   await collectRefreshRenders()
   const renders = await collectRefreshRenders()
+  const markerRenderCount = renders.filter((name) => name.startsWith("bus ")).length
+  console.log(
+    `One bus refresh: ${renders.length} renders, ${markerRenderCount} of them bus markers`,
+  )
 
   expect(renders.filter((name) => name.startsWith("stop ") || name === "marker picture")).toEqual(
     [],

@@ -5,6 +5,19 @@ const waitForHome = async (page) => {
   await page.waitForLoadState("networkidle")
 }
 
+/** The guide's and the feed's images are the last things that the app prefetches. */
+const waitForPrefetchedImages = async (server, finishedRequests) => {
+  const places = (await server.guest().get("/places")).body
+  const feedItems = (await server.guest().get("/feed")).body.items
+  const imageIds = [
+    ...places.flatMap(({ photoIds }) => photoIds),
+    ...feedItems.flatMap(({ imageId }) => imageId ?? []),
+  ]
+  const findMissingIds = () =>
+    imageIds.filter((id) => !finishedRequests.some((request) => request.url().includes(id)))
+  await expect.poll(findMissingIds).toEqual([])
+}
+
 test("each of the six tiles opens its screen", async ({ phone }) => {
   const page = await phone({ as: "resident", lang: "en" })
   const expectedByTile = {
@@ -58,6 +71,7 @@ test("a first launch, with its offline prefetch, stays within 24 API requests an
     prepare: (newPage) => newPage.on("requestfinished", (request) => requests.push(request)),
   })
   await waitForHome(page)
+  await waitForPrefetchedImages(server, requests)
 
   const totals = { json: { count: 0, bytes: 0 }, images: { count: 0, bytes: 0 } }
   for (const request of requests.slice()) {

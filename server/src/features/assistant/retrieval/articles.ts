@@ -16,7 +16,7 @@ const articleSchema = z.object({
 
 export type Article = z.infer<typeof articleSchema> & { id: string }
 
-/** The town folder's `articles.json`, read once per process. */
+/** The town directory's `articles.json`, read once per process. */
 export const getArticles = perServer(({ town }): Article[] => {
   const articles = town.read("articles.json", z.array(articleSchema)) ?? []
   return articles.map((article, index) => ({ ...article, id: `article-${index}` }))
